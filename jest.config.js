@@ -1,0 +1,42 @@
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@infinitered',
+  'standard-navigation',
+  'geodesy',
+];
+
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${untranspiled.join('|')})`,
+    '/react-native-reanimated/plugin/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/seed.ts'],
+};
+
+const onPlatform = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/device/**/*.test.ts', '<rootDir>/**/*.test.tsx'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    // Plain logic needs no React Native, so it runs once and starts quickly.
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/device/'],
+    },
+    onPlatform('ios'),
+    onPlatform('android'),
+  ],
+};
