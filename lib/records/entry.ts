@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+
+import { between, finite, timestamp, toolId } from './fields';
+
+export const NOTE_LIMIT = 500;
+
+const DetailSchema = v.object({ label: v.string(), value: v.string() });
+
+/** Such as 3 of "2.5 L tin" of "Paint". Lines with the same item and pack add up in a shopping list. */
+const PurchaseSchema = v.object({ item: v.string(), pack: v.string(), count: finite });
+
+export const EntrySchema = v.object({
+  id: v.string(),
+  toolId,
+  createdAt: timestamp,
+  /** The reading as it stood on screen, with its unit. */
+  headline: v.string(),
+  value: v.nullable(finite),
+  value2: v.nullable(finite),
+  /** The symbol of the unit that both values are in. */
+  unit: v.string(),
+  text: v.nullable(v.string()),
+  /** Relative to the document directory, whose own path can change on iOS. */
+  imageUri: v.nullable(v.string()),
+  lat: v.nullable(between(-90, 90)),
+  lon: v.nullable(between(-180, 180)),
+  note: v.string(),
+  details: v.array(DetailSchema),
+  purchases: v.array(PurchaseSchema),
+  jobId: v.nullable(v.string()),
+});
+
+export type Detail = v.InferOutput<typeof DetailSchema>;
+export type Purchase = v.InferOutput<typeof PurchaseSchema>;
+export type NotebookEntry = v.InferOutput<typeof EntrySchema>;
+
+export const BLANK_READING = {
+  value: null,
+  value2: null,
+  unit: '',
+  text: null,
+  lat: null,
+  lon: null,
+  note: '',
+  details: [],
+  purchases: [],
+} satisfies Partial<NotebookEntry>;
+
+/** What a tool hands over to be saved. */
+export type Reading = Pick<NotebookEntry, 'headline'> &
+  Partial<Pick<NotebookEntry, keyof typeof BLANK_READING>> & {
+    /** A temporary picture to keep a copy of. The tool still discards it, once the save has settled. */
+    pictureUri?: string;
+  };
+
+export const calibratedDetail = (isCalibrated: boolean): Detail => ({
+  label: 'Calibrated',
+  value: isCalibrated ? 'Yes' : 'No',
+});

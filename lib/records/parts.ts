@@ -1,0 +1,127 @@
+import { EntrySchema, type NotebookEntry } from './entry';
+import { encode, listOf } from './format';
+import { openSlot, slotHolding, unreadSlot, type Fault, type Slot, type SlotStorage } from './slot';
+
+/** Android cannot read back a value over about 2 MB, so the notebook is stored in parts well under that. */
+export const PART_BYTES = 512 * 1024;
+
+const PART_KEY = /^notebook(?:\.([1-9]\d*))?$/;
+const keyOf = (number: number): string => (number === 0 ? 'notebook' : `notebook.${number}`);
+const checker = listOf(EntrySchema);
+const byteLength = (text: string): number => new TextEncoder().encode(text).length;
+const sizeInList = (entry: NotebookEntry): number => byteLength(JSON.stringify(entry)) + ','.length;
+
+type Part = {
+  number: number;
+  slot: Slot<NotebookEntry[]>;
+  entries: Map<string, NotebookEntry>;
+  /** Measured when the part first changes, which most never do. */
+  bytes: number | null;
+};
+
+/** Which entry is stored under which key. Changes are in memory until `flush`. */
+export type NotebookParts = {
+  /** What was found at launch, in stored order. */
+  found: NotebookEntry[];
+  faults: Fault[];
+  /** Adds an entry, or replaces the one with its id. */
+  put: (entry: NotebookEntry) => void;
+  drop: (id: string) => void;
+  flush: () => Promise<void>;
+  /** Has the next flush move damaged records aside. */
+  tidy: () => void;
+};
+
+const partOf = (number: number, slot: Slot<NotebookEntry[]>): Part => ({
+  number,
+  slot,
+  entries: new Map(slot.value.map((entry) => [entry.id, entry])),
+  bytes: null,
+});
+
+const bytesOf = (part: Part): number => part.bytes ?? byteLength(encode([...part.entries.values()]));
+
+async function readParts(device: SlotStorage): Promise<Part[]> {
+  const numbers = (await device.storage.getAllKeys())
+    .map((key) => PART_KEY.exec(key))
+    .flatMap((match) => (match ? [Number(match[1] ?? 0)] : []))
+    .sort((a, b) => a - b);
+  return Promise.all(
+    numbers.map(async (number) => partOf(number, await openSlot(device, keyOf(number), checker))),
+  );
+}
+
+export async function openParts(device: SlotStorage): Promise<NotebookParts> {
+  const listed = await readParts(device).catch(() => null);
+  const parts = listed ?? [];
+  const homes = new Map<string, Part>();
+  const changed = new Set<Part>();
+
+  function drop(id: string): void {
+    const part = homes.get(id);
+    const entry = part?.entries.get(id);
+    if (!part || !entry) return;
+    part.bytes = bytesOf(part) - sizeInList(entry);
+    part.entries.delete(id);
+    homes.delete(id);
+    changed.add(part);
+  }
+
+  function addPart(): Part {
+    const number = (parts.at(-1)?.number ?? -1) + 1;
+    const key = keyOf(number);
+    // Without the list of keys, any key may hold entries.
+    const part = partOf(
+      number,
+      listed ? slotHolding(device, key, null, checker) : unreadSlot(key, checker.empty),
+    );
+    parts.push(part);
+    return part;
+  }
+
+  function put(entry: NotebookEntry): void {
+    const bytesWithEntry = (part: Part): number => {
+      const replaced = part.entries.get(entry.id);
+      return bytesOf(part) + sizeInList(entry) - (replaced ? sizeInList(replaced) : 0);
+    };
+    const hasRoom = (part?: Part): boolean =>
+      (part?.slot.fault === null || part?.slot.fault === 'damaged') && bytesWithEntry(part) <= PART_BYTES;
+    const home = homes.get(entry.id);
+    const part = [home, parts.at(-1)].find(hasRoom) ?? addPart();
+    if (part !== home) drop(entry.id);
+    part.bytes = bytesWithEntry(part);
+    part.entries.set(entry.id, entry);
+    homes.set(entry.id, part);
+    changed.add(part);
+  }
+
+  // An entry only ever moves to a later part, so writing later parts first loses nothing at any stop.
+  async function flush(): Promise<void> {
+    while (changed.size > 0) {
+      const part = [...changed].reduce((a, b) => (a.number > b.number ? a : b));
+      changed.delete(part);
+      try {
+        await part.slot.write(part.entries.size > 0 ? [...part.entries.values()] : null);
+      } catch (error) {
+        changed.add(part);
+        throw error;
+      }
+    }
+  }
+
+  function tidy(): void {
+    for (const part of parts) if (part.slot.fault === 'damaged') changed.add(part);
+  }
+
+  for (const part of parts) {
+    for (const id of part.entries.keys()) {
+      // A stop in the middle of a move leaves an older copy in an earlier part.
+      drop(id);
+      homes.set(id, part);
+    }
+  }
+
+  const found = parts.flatMap((part) => [...part.entries.values()]);
+  const faults: Fault[] = listed ? parts.flatMap((part) => part.slot.fault ?? []) : ['unread'];
+  return { found, faults, put, drop, flush, tidy };
+}
