@@ -10,3 +10,47 @@ export function formatFixed(value: number, decimals: number, mark: DecimalMark):
 export function formatRounded(value: number, decimals: number, mark: DecimalMark): string {
   return String(Number(value.toFixed(decimals))).replace('.', mark);
 }
+
+/** To ten significant digits unless told otherwise, though no digit before the decimal mark is dropped. */
+export function formatNumber(value: number, mark: DecimalMark, digits: number = 10): string {
+  const size = Math.abs(value);
+  const isHuge = size >= 1e15;
+  const rounded = Number(size >= 10 ** digits && !isHuge ? value.toFixed(0) : value.toPrecision(digits));
+  // Below a millionth, String turns to e-notation by itself.
+  return (isHuge ? rounded.toExponential().replace('+', '') : String(rounded)).replace('.', mark);
+}
+
+/** Degrees of angle, primes and per cent sit against their number; other symbols follow a space. */
+export function withSymbol(number: string, symbol: string): string {
+  return /^[°′″%]?$/.test(symbol) ? number + symbol : `${number} ${symbol}`;
+}
+
+const signOf = (value: number, roundedSize: number): string => (value < 0 && roundedSize > 0 ? '-' : '');
+
+/** "2 7/16": to the nearest sixteenth, in lowest terms. */
+export function formatFraction(value: number): string {
+  const sixteenths = Math.round(Math.abs(value) * 16);
+  const whole = Math.floor(sixteenths / 16);
+  const rest = sixteenths % 16;
+  const sign = signOf(value, sixteenths);
+  if (rest === 0) return `${sign}${whole}`;
+  const divisor = [8, 4, 2].find((each) => rest % each === 0) ?? 1;
+  return `${sign}${whole > 0 ? `${whole} ` : ''}${rest / divisor}/${16 / divisor}`;
+}
+
+/** "98 7/16 in". */
+export const formatInches = (inches: number): string => `${formatFraction(inches)} in`;
+
+/** "8 ft 2 7/16 in". It rounds before it splits, so the inches never reach 12. */
+export function formatFeetAndInches(inches: number): string {
+  const size = Math.round(Math.abs(inches) * 16) / 16;
+  const feet = Math.floor(size / 12);
+  return `${signOf(inches, size)}${feet > 0 ? `${feet} ft ` : ''}${formatInches(size % 12)}`;
+}
+
+/** "3 lb 4.5 oz". It rounds before it splits, so the ounces never reach 16. */
+export function formatPoundsAndOunces(ounces: number, mark: DecimalMark): string {
+  const size = Math.round(Math.abs(ounces) * 10) / 10;
+  const pounds = Math.floor(size / 16);
+  return `${signOf(ounces, size)}${pounds > 0 ? `${pounds} lb ` : ''}${formatRounded(size % 16, 1, mark)} oz`;
+}
