@@ -54,7 +54,7 @@ export function readAmount(text: string, rules: AmountRules, mark: DecimalMark):
   if (PLAIN_NUMBER[mark].test(text.trim()))
     return underRules(Number(text.replace(',', '.')) + 0, true, rules, mark);
 
-  const plain = plainCharacters(text);
+  const plain = plainCharacters(text, mark);
   if (plain === '') return { kind: 'empty' };
   const field = rules.unit && unitById(rules.unit);
   const amount = rules.percent ? plain.replace(/([\d.,]) ?%$/, '$1') : plain;

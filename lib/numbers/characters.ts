@@ -1,3 +1,5 @@
+import type { DecimalMark } from '@/lib/device/system';
+
 /** Where zero is among the Arabic, Persian, Devanagari, Bengali and Thai digits. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 
@@ -8,7 +10,7 @@ const LOOKALIKES: [characters: string, plain: string][] = [
   ['⁄∕÷', '/'],
   ['º˚', '°'],
   ['µμ', 'u'],
-  ['\u066b。', '.'],
+  ['。', '.'],
   ['\u060c', ','],
   ['\u066c', ' '],
   ['\u066a', '%'],
@@ -28,7 +30,7 @@ function plainCharacter(character: string): string {
 }
 
 /** The same text in the characters of a plain keyboard, with single spaces. */
-export function plainCharacters(text: string): string {
+export function plainCharacters(text: string, mark: DecimalMark = '.'): string {
   return (
     text
       // Spaces keep a fraction's digits apart from its neighbours': 2½ is not 21/2.
@@ -36,6 +38,8 @@ export function plainCharacters(text: string): string {
         /([-‐‑–]?)([¼-¾⅐-⅞])/g,
         (_, hyphen: string, fraction: string) => `${hyphen || ' '}${fraction} `,
       )
+      // The Arabic decimal mark never groups thousands.
+      .replace(/\u066b/g, mark)
       .replace(/[^ -_a-~]/g, plainCharacter)
       .replace(/''/g, '"')
       .replace(/\s+/g, ' ')

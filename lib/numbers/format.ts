@@ -48,9 +48,24 @@ export function formatFeetAndInches(inches: number): string {
   return `${signOf(inches, size)}${feet > 0 ? `${feet} ft ` : ''}${formatInches(size % 12)}`;
 }
 
-/** "3 lb 4.5 oz". It rounds before it splits, so the ounces never reach 16. */
-export function formatPoundsAndOunces(ounces: number, mark: DecimalMark): string {
-  const size = Math.round(Math.abs(ounces) * 10) / 10;
-  const pounds = Math.floor(size / 16);
-  return `${signOf(ounces, size)}${pounds > 0 ? `${pounds} lb ` : ''}${formatRounded(size % 16, 1, mark)} oz`;
+/** It rounds to tenths before it splits, so the small unit never makes up a whole large one. */
+function inTwoUnits(
+  value: number,
+  large: string,
+  perLarge: number,
+  small: string,
+  mark: DecimalMark,
+): string {
+  const size = Math.round(Math.abs(value) * 10) / 10;
+  const wholes = Math.floor(size / perLarge);
+  const rest = formatRounded(size % perLarge, 1, mark);
+  return `${signOf(value, size)}${wholes > 0 ? `${wholes} ${large} ` : ''}${rest} ${small}`;
 }
+
+/** "3 lb 4.5 oz". */
+export const formatPoundsAndOunces = (ounces: number, mark: DecimalMark): string =>
+  inTwoUnits(ounces, 'lb', 16, 'oz', mark);
+
+/** "11 st 4.5 lb". */
+export const formatStonesAndPounds = (pounds: number, mark: DecimalMark): string =>
+  inTwoUnits(pounds, 'st', 14, 'lb', mark);

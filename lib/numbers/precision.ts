@@ -1,15 +1,19 @@
 /** A float holds nearly 16 digits, and a few steps of arithmetic spoil the last two. */
 const SOUND_DIGITS = 14;
 
-/** 11.999999999999998 becomes 12, and -0 becomes 0. */
-export function withoutNoise(value: number): number {
-  return (Number.isSafeInteger(value) ? value : Number(value.toPrecision(SOUND_DIGITS))) + 0;
+/**
+ * A sum without float noise: 0.1 + 0.2 is 0.3, and numbers that cancel leave 0. Only a sum whose sound
+ * digits end in zeros is rounded, so a third loses nothing and three of them still make 1.
+ */
+export function cleanSum(one: number, other: number): number {
+  // Adding zero turns -0 into 0.
+  const sum = one + other + 0;
+  if (Number.isSafeInteger(sum) || !Number.isFinite(sum)) return sum;
+  const cancelledDigits = magnitude(Math.max(Math.abs(one), Math.abs(other))) - magnitude(sum);
+  const digits = SOUND_DIGITS - Math.max(0, cancelledDigits);
+  if (digits < 1) return 0;
+  const sound = Number(sum.toPrecision(digits));
+  return digits < 3 || sound === Number(sum.toPrecision(digits - 2)) ? sound : sum;
 }
 
-/** A sum rounded at the larger number's last sound digit, so that cancelling leaves no noise behind. */
-export function cleanSum(one: number, other: number): number {
-  const sum = one + other;
-  if (one === 0 || other === 0 || !Number.isFinite(sum)) return withoutNoise(sum);
-  const decimals = SOUND_DIGITS - Math.ceil(Math.log10(Math.max(Math.abs(one), Math.abs(other))));
-  return decimals < 0 || decimals > 100 ? withoutNoise(sum) : Number(sum.toFixed(decimals)) + 0;
-}
+const magnitude = (value: number): number => Math.floor(Math.log10(Math.abs(value)));

@@ -1,5 +1,5 @@
 import type { UnitId } from '@/lib/units/categories';
-import { convert } from '@/lib/units/convert';
+import { convert, whyImpossible } from '@/lib/units/convert';
 import type { Unit } from '@/lib/units/units';
 import { shareRegion, unitById } from '@/lib/units/units';
 
@@ -91,6 +91,8 @@ export function totalOf(parts: Part[], field: Unit | undefined): number {
     // In a metre field, 20 + 30 cm could be 20.3 m or 50 cm.
     if (!unit && hasOtherUnit) throw new Unreadable(`Add a unit after ${part.numeral.text}`);
     const value = sign * part.numeral.value;
+    const impossible = unit && unit.reciprocal !== field?.reciprocal && whyImpossible(value, 'positive');
+    if (impossible) throw new Unreadable(impossible);
     total = cleanSum(total, unit && field ? convert(value, unit.id, field.id) : value);
   });
   return total;

@@ -5,3 +5,4 @@ export { convert, convertChecked } from './convert';
 export { formatInParts, formatQuantity } from './print';
 export type { Unit } from './units';
 export { allUnits, isUnitId, unitById, unitBySymbol, unitsOf } from './units';
+export { searchUnits } from './search';

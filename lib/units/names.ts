@@ -9,8 +9,11 @@ let byKey: Map<string, Name[]> | undefined;
 function nameTable(): Map<string, Name[]> {
   if (byKey) return byKey;
   byKey = new Map();
-  for (const unit of allUnits()) {
-    for (const written of [unit.symbol, unit.name, ...unit.aliases]) {
+  // Proper names go in first, so that "degree" is an angle before it is a temperature.
+  const proper = allUnits().map((unit) => ({ unit, names: [unit.symbol, unit.name] }));
+  const informal = allUnits().map((unit) => ({ unit, names: unit.aliases }));
+  for (const { unit, names } of [...proper, ...informal]) {
+    for (const written of names) {
       const caseMatters = written.startsWith('=');
       const text = caseMatters ? written.slice(1) : written;
       const { key, region } = spellingOf(text);

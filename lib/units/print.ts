@@ -1,5 +1,11 @@
 import type { DecimalMark } from '@/lib/device/system';
-import { formatFeetAndInches, formatNumber, formatPoundsAndOunces, withSymbol } from '@/lib/numbers/format';
+import {
+  formatFeetAndInches,
+  formatNumber,
+  formatPoundsAndOunces,
+  formatStonesAndPounds,
+  withSymbol,
+} from '@/lib/numbers/format';
 
 import type { UnitId } from './categories';
 import { convert } from './convert';
@@ -10,13 +16,15 @@ export function formatQuantity(value: number, unit: UnitId, mark: DecimalMark): 
   return withSymbol(formatNumber(value, mark), unitById(unit).symbol);
 }
 
-/** A length in feet and inches or a mass in pounds and ounces, or null at sizes where nobody uses them. */
+/** In feet and inches, stones and pounds, or pounds and ounces; null at sizes where nobody uses them. */
 export function formatInParts(value: number, unit: UnitId, mark: DecimalMark): string | null {
   const category = unitById(unit).category.id;
   if (category === 'length') {
     const inches = convert(value, unit, 'in');
     return inches >= 1 / 32 && inches <= convert(1, 'mi', 'in') ? formatFeetAndInches(inches) : null;
   }
+  if (unit === 'st' && value >= 1 && value <= 100)
+    return formatStonesAndPounds(convert(value, unit, 'lb'), mark);
   if (category === 'mass') {
     const ounces = convert(value, unit, 'oz');
     return ounces >= 1 && ounces <= convert(1, 'ton-uk', 'oz') ? formatPoundsAndOunces(ounces, mark) : null;

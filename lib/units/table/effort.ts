@@ -79,7 +79,7 @@ export const power = [
   ['MW', 'MW', 'megawatt', 1e6],
   ['GW', 'GW', 'gigawatt', 1e9],
   ['mW', 'mW', 'milliwatt', 1e-3],
-  ['hp', 'hp', 'mechanical horsepower', 550 * POUND_FORCE * FOOT, 'bhp, imperial horsepower'],
+  ['hp', 'hp', 'imperial horsepower', 550 * POUND_FORCE * FOOT, 'bhp, mechanical horsepower'],
   ['PS', 'PS', 'metric horsepower', 75 * GRAVITY, 'cv'],
   ['BTU/h', 'BTU/h', 'BTU per hour', BTU / HOUR, 'BTU (IT) per hour, BTUh'],
   ['kcal/h', 'kcal/h', 'kilocalorie per hour', (1e3 * CALORIE) / HOUR],

@@ -2,10 +2,11 @@ import type { Row } from './row';
 import { FOOT, INCH, LIGHT_SPEED, LITRE, MILE, OUNCE, POUND, UK_GALLON, US_GALLON, YARD, YEAR } from './row';
 
 export const length = [
-  ['mm', 'mm', 'millimetre', 1e-3],
+  // A "mil" is a millimetre on a British building site, and a thou in America.
+  ['mm', 'mm', 'millimetre', 1e-3, 'mil'],
   ['cm', 'cm', 'centimetre', 0.01],
   ['m', 'm', 'metre', 1],
-  ['km', 'km', 'kilometre', 1e3, '=k'],
+  ['km', 'km', 'kilometre', 1e3],
   ['in', 'in', 'inch', INCH, '"'],
   ['ft', 'ft', 'foot', FOOT, "'"],
   ['yd', 'yd', 'yard', YARD],
@@ -84,7 +85,7 @@ export const mass = [
   ['mg', 'mg', 'milligram', 1e-6],
   ['g', 'g', 'gram', 1e-3, 'gm'],
   ['kg', 'kg', 'kilogram', 1, 'kilo'],
-  ['t', 't', 'tonne', 1e3, 'metric ton, metric tonne'],
+  ['t', 't', 'tonne', 1e3, 'metric ton, metric tonne, =MT'],
   ['oz', 'oz', 'ounce', OUNCE],
   ['lb', 'lb', 'pound', POUND],
   ['st', 'st', 'stone', 14 * POUND],
