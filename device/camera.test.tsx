@@ -1,0 +1,123 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { native, onIos, setAppState } from '@/test/native';
+import { cachedPicture } from '@/test/native/files';
+
+import { nativeZoom } from './camera-session';
+import { CameraFeed } from './CameraFeed';
+import { cameraTorch } from './torch';
+
+const { takePicture, getAvailableLenses, pausePreview } = native.cameraView;
+const [onReady, onFault] = [jest.fn(), jest.fn()];
+const feed = (props = {}) => (
+  <CameraFeed
+    facing="back"
+    zoom={0}
+    torch={false}
+    exposure={0}
+    onReady={onReady}
+    onFault={onFault}
+    {...props}
+  />
+);
+const view = () => screen.getByTestId('native-camera', { includeHiddenElements: true }).props;
+const becomeReady = () => act(async () => view().onCameraReady());
+
+async function startSession() {
+  render(feed());
+  await becomeReady();
+  return onReady.mock.lastCall[0];
+}
+
+jest.useFakeTimers();
+beforeEach(() => jest.clearAllMocks());
+
+describe('camera', () => {
+  test('each camera lights the torch only once it runs, and front captures are mirrored', async () => {
+    render(feed({ torch: true }));
+    expect(view()).toMatchObject({ enableTorch: false, mirror: false });
+    await becomeReady();
+    expect(view().enableTorch).toBe(true);
+    screen.rerender(feed({ torch: true, facing: 'front' }));
+    expect(view()).toMatchObject({ enableTorch: false, mirror: true });
+  });
+
+  test('a missing camera is a fault', async () => {
+    render(feed());
+    if (onIos) {
+      getAvailableLenses.mockResolvedValueOnce([]);
+      await becomeReady();
+    } else view().onMountError({ nativeEvent: { message: 'Camera could not be started' } });
+    expect(onFault).toHaveBeenCalledTimes(1);
+    expect(onReady).not.toHaveBeenCalled();
+  });
+
+  test('zoom is geometric on both platforms', () => {
+    const magnification = (prop) => (onIos ? 16 ** prop : Math.max(1, prop * 16));
+    expect([0, 0.5, 1].map((zoom) => magnification(nativeZoom(zoom, 16)))).toEqual([1, 4, 16]);
+  });
+
+  test('a capture that hangs rejects, lets the next one go, and has its late file deleted', async () => {
+    const session = await startSession();
+    const late = cachedPicture('Camera');
+    takePicture.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 30_000, { uri: late.uri })));
+    const captures = Promise.allSettled([session.capture(), session.capture()]);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(takePicture).toHaveBeenCalledTimes(1);
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(await captures).toMatchObject([{ status: 'rejected' }, { value: { width: 3, height: 4 } }]);
+    expect(takePicture.mock.lastCall[0].exif).toBe(false);
+    expect(late.exists).toBe(false);
+  });
+
+  test('a capture after closing rejects', async () => {
+    const session = await startSession();
+    screen.unmount();
+    await expect(session.capture()).rejects.toThrow('closed');
+  });
+
+  test.each([
+    [
+      { FNumber: 1.8, ExposureTime: 0.02, ISOSpeedRatings: onIos ? [200] : 200 },
+      { fNumber: 1.8, seconds: 0.02, iso: 200 },
+    ],
+    [{ FNumber: 1.8, ExposureTime: 0.02 }, null],
+    [{ FNumber: 0, ExposureTime: 0.02, ISOSpeedRatings: 200 }, null],
+    [undefined, null],
+  ])('meters %j silently and leaves no file', async (exif, exposure) => {
+    const session = await startSession();
+    const frame = cachedPicture('Camera');
+    takePicture.mockResolvedValueOnce({ uri: frame.uri, exif });
+    expect(await session.meter()).toEqual(exposure);
+    expect(takePicture.mock.lastCall[0]).toMatchObject({ exif: true, shutterSound: false });
+    expect(frame.exists).toBe(false);
+  });
+});
+
+describe('torch', () => {
+  beforeEach(async () => {
+    render(<cameraTorch.Host onReady={onReady} onFault={onFault} />);
+    await becomeReady();
+    await act(() => cameraTorch.set(1));
+  });
+
+  test('switches on and off, but only while its host is mounted', async () => {
+    expect(onReady).toHaveBeenCalledTimes(1);
+    expect(view().enableTorch).toBe(true);
+    await act(cameraTorch.off);
+    expect(view().enableTorch).toBe(false);
+    screen.unmount();
+    await expect(cameraTorch.set(1)).rejects.toThrow('Host');
+    await expect(cameraTorch.off()).resolves.toBeUndefined();
+  });
+
+  test('goes out in the background, ignores a late flash, and stays out on return', async () => {
+    await act(async () => {
+      setAppState('background');
+      expect(pausePreview).toHaveBeenCalledTimes(onIos ? 0 : 1);
+      await cameraTorch.set(1);
+    });
+    act(() => setAppState('active'));
+    expect(view().enableTorch).toBe(false);
+  });
+});
