@@ -16,3 +16,7 @@ export const DRAWN_ICONS = {
 } as const;
 
 export type IconName = keyof typeof DRAWN_ICONS | keyof typeof Ionicons.glyphMap;
+
+/** Our mark on a 34-point grid, filled even-odd: a pocket with a level's vial set into it. */
+export const MARK =
+  'M9.5 7h15A1.5 1.5 0 0 1 26 8.5V10H8V8.5A1.5 1.5 0 0 1 9.5 7zM8 11.4h18v9.9a3 3 0 0 1-1.5 2.6l-6.5 3.8a2 2 0 0 1-2 0l-6.5-3.8A3 3 0 0 1 8 21.3zM13.6 15.2a2.8 2.8 0 0 0 0 5.6h6.8a2.8 2.8 0 0 0 0-5.6zM18.8 18a1.8 1.8 0 1 1-3.6 0 1.8 1.8 0 0 1 3.6 0z';

@@ -36,3 +36,8 @@ export const UNCALIBRATED: Corrections = {
   magneticBias: ZERO_VECTOR,
   dbOffset: 94,
 };
+
+/** The end of a calibration's measuring. The message says what was found, or why nothing was. */
+export type CalibrationOutcome =
+  | { kind: 'found'; message: string; corrections: Partial<Corrections> }
+  | { kind: 'refused'; message: string };

@@ -1,0 +1,28 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import type { ColourRole } from '@/constants/colours/palette';
+import { DRAWN_ICONS, type IconName } from '@/constants/icons';
+import { useLook } from '@/context/look';
+
+type Props = { name: IconName; size?: number; tone?: ColourRole };
+
+const isDrawn = (name: IconName): name is keyof typeof DRAWN_ICONS => name in DRAWN_ICONS;
+
+export function Icon({ name, size = 20, tone = 'secondary' }: Props): ReactNode {
+  const colour = useLook().colours[tone];
+  if (!isDrawn(name)) return <Ionicons aria-hidden name={name} size={size} color={colour} />;
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <Path
+        d={DRAWN_ICONS[name]}
+        fill="none"
+        stroke={colour}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLook } from '@/context/look';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const KINDS = {
+  info: { icon: 'information-circle-outline', tone: 'secondary' },
+  good: { icon: 'checkmark-circle-outline', tone: 'good' },
+  warning: { icon: 'warning-outline', tone: 'warning' },
+  danger: { icon: 'alert-circle-outline', tone: 'danger' },
+} as const;
+
+export type Action = { label: string; onPress: () => void };
+
+type Props = { kind?: keyof typeof KINDS; title?: string; children: string; action?: Action };
+
+/** A message that stays in the page for as long as it holds. */
+export function Notice({ kind = 'info', title, children, action }: Props): ReactNode {
+  const { tw } = useLook();
+  const { icon, tone } = KINDS[kind];
+  return (
+    <View
+      aria-live="polite"
+      style={tw(`flex-row gap-2.5 rounded-2xl border border-${tone}/20 bg-${tone}/8 p-3`)}
+    >
+      <Icon name={icon} size={18} tone={tone} />
+      <View style={tw('flex-1 items-start gap-0.5')}>
+        {title !== undefined && (
+          <Text kind="strong" tone={tone}>
+            {title}
+          </Text>
+        )}
+        <Text kind="small">{children}</Text>
+        {action && <Button size="small" fill="outline" style={tw('mt-2')} {...action} />}
+      </View>
+    </View>
+  );
+}

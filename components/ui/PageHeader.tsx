@@ -1,0 +1,41 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLook } from '@/context/look';
+
+import { IconButton } from './Button';
+import { COLUMN } from './Page';
+import { Text } from './Text';
+
+/** A screen that was opened by a link has nothing behind it. */
+export function goBack(otherwise: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(otherwise);
+}
+
+export function PageTitle({ children }: { children: string }): ReactNode {
+  const { tw } = useLook();
+  return (
+    <View style={tw('flex-row items-center gap-1.5')}>
+      <View style={tw('h-2.5 w-2.5 rounded-full bg-accent')} />
+      <Text kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.3} style={tw('shrink')}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** `children` are the buttons on the right. */
+export function PageHeader({ title, children }: { title: ReactNode; children?: ReactNode }): ReactNode {
+  const { tw } = useLook();
+  return (
+    <View style={tw(COLUMN, 'flex-row items-center gap-1 px-3 py-2')}>
+      <IconButton label="Back" icon="chevron-back" fill="soft" tone="ink" onPress={() => goBack()} />
+      <View style={tw('flex-1 pl-1.5')}>
+        {typeof title === 'string' ? <PageTitle>{title}</PageTitle> : title}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColourRole } from '@/constants/colours/palette';
+import { TEXT_KINDS, type TextKind } from '@/constants/typography';
+import { useLook } from '@/context/look';
+
+export type TextProps = NativeTextProps & {
+  kind?: TextKind;
+  tone?: ColourRole;
+  centred?: boolean;
+  /** Digits of equal width, so that a changing number stands still. */
+  tabular?: boolean;
+};
+
+export function Text({ kind = 'body', tone, centred, tabular, style, ...rest }: TextProps): ReactNode {
+  const { tw } = useLook();
+  const { size, line, weight, tone: usualTone, maxScale } = TEXT_KINDS[kind];
+  const own = tw(
+    `font-${weight} text-[${size}px] leading-[${line}px] text-${tone ?? usualTone}`,
+    kind === 'label' && 'uppercase tracking-[1.2px]',
+    centred && 'text-center',
+    tabular && 'tabular-nums',
+  );
+  return <NativeText maxFontSizeMultiplier={maxScale} style={style ? [own, style] : own} {...rest} />;
+}
+
+/** Small spaced capitals over a group of things. Keep unit symbols out of it, as case matters to them. */
+export function SectionLabel({ children }: { children: string }): ReactNode {
+  return (
+    <Text kind="label" role="heading" aria-level={2}>
+      {children}
+    </Text>
+  );
+}

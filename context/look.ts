@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { create, type Style, type TailwindFn } from 'twrnc';
+
+import { BRAND_HUE, HUES, type Hue } from '@/constants/colours/accents';
+import { paletteFor, type Palette, type Scheme } from '@/constants/colours/palette';
+import { TYPEFACES } from '@/constants/typography';
+
+import { createRequiredContext } from './required';
+
+export type Look = {
+  scheme: Scheme;
+  hue: Hue;
+  colours: Palette;
+  /** Tailwind classes as one stable style. Colours are the palette's roles, as in `bg-accent/10`. */
+  tw: (...classes: (string | false | null | undefined)[]) => Style;
+};
+
+export const [LookContext, useLook] = createRequiredContext<Look>('look');
+
+function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key) as Value;
+  };
+}
+
+// Making a Tailwind instance is slow, so each scheme has one that knows every hue by name.
+function tailwindFor(scheme: Scheme): TailwindFn {
+  const colors: Record<string, string> = { ...paletteFor(scheme, BRAND_HUE), transparent: 'transparent' };
+  for (const hue of Object.keys(HUES) as Hue[]) {
+    const { accent, accentInk } = paletteFor(scheme, hue);
+    Object.assign(colors, { [hue]: accent, [`${hue}Ink`]: accentInk });
+  }
+  return create({ theme: { colors, fontFamily: TYPEFACES } });
+}
+
+const looks = cached((scheme: Scheme) => {
+  const tailwind = tailwindFor(scheme);
+  const styleOf = cached(
+    (classes: string) => StyleSheet.create({ style: { ...tailwind.style(classes) } }).style,
+  );
+  return cached((hue: Hue): Look => {
+    const inHue = cached((classes: string) => styleOf(classes.replaceAll('accent', hue)));
+    return {
+      scheme,
+      hue,
+      colours: paletteFor(scheme, hue),
+      tw: (...classes) => inHue(classes.filter(Boolean).join(' ')),
+    };
+  });
+});
+
+export const lookOf = (scheme: Scheme, hue: Hue): Look => looks(scheme)(hue);
