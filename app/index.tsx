@@ -1,0 +1,23 @@
+import { useState, type ReactNode } from 'react';
+
+import { HomeBar } from '@/components/home/HomeBar';
+import { SearchResults } from '@/components/home/SearchResults';
+import { Shelves } from '@/components/home/Shelves';
+import { StorageBanner } from '@/components/StorageBanner';
+import { Page, PageBody } from '@/components/ui/Page';
+import { SearchField } from '@/components/ui/SearchField';
+import { useLook } from '@/context/look';
+
+export default function HomeRoute(): ReactNode {
+  const { tw } = useLook();
+  const [query, setQuery] = useState('');
+  return (
+    <Page plain header={<HomeBar />}>
+      <PageBody contentContainerStyle={tw('max-w-[1200px]')}>
+        <StorageBanner />
+        <SearchField testID="search" label="Search tools" value={query} onChangeText={setQuery} />
+        {query.trim() === '' ? <Shelves /> : <SearchResults query={query} />}
+      </PageBody>
+    </Page>
+  );
+}

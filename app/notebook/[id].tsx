@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { EntryPage } from '@/components/notebook/EntryPage';
+import { Missing } from '@/components/ui/Missing';
+import { useRecords } from '@/context/records';
+
+export default function EntryRoute(): ReactNode {
+  const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
+  const { entries, isLoaded } = useStore(useRecords().notebook);
+  const entry = entries.find((candidate) => candidate.id === id);
+  if (entry) return <EntryPage key={id} entry={entry} startsInNote={focus === 'note'} />;
+  return isLoaded && <Missing />;
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { Confirm } from '@/components/ui/Confirm';
+import { ActionRow, RowGroup } from '@/components/ui/Rows';
+import { Tinted } from '@/components/ui/Tinted';
+import type { IconName } from '@/constants/icons';
+import { useRecords } from '@/context/records';
+import { useToaster } from '@/context/toast';
+import { countOf } from '@/lib/words';
+
+type EraseRowProps = {
+  icon: IconName;
+  title: string;
+  hint: string;
+  warning: string;
+  verb: string;
+  done: string;
+  erase: () => Promise<boolean>;
+};
+
+function EraseRow({ warning, verb, done, erase, ...row }: EraseRowProps): ReactNode {
+  const toaster = useToaster();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <Tinted hue="red">
+      <ActionRow danger onPress={() => setIsAsking(true)} {...row} />
+      {isAsking && (
+        <Confirm
+          title={`${row.title}?`}
+          message={warning}
+          action={verb}
+          onConfirm={() => void erase().then((isStored) => isStored && toaster.say(done))}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </Tinted>
+  );
+}
+
+export function DataRows(): ReactNode {
+  const { calibrations, notebook } = useRecords();
+  const calibrationCount = useStore(calibrations, (all) => all.length);
+  const entryCount = useStore(notebook, ({ entries }) => entries.length);
+  return (
+    <RowGroup>
+      <EraseRow
+        icon="refresh-outline"
+        title="Reset all calibrations"
+        hint={countOf(calibrationCount, 'calibration')}
+        warning="Every tool goes back to the phone’s raw readings."
+        verb="Reset"
+        done="Calibrations reset"
+        erase={() => calibrations.update(() => [])}
+      />
+      <EraseRow
+        icon="trash-outline"
+        title="Clear notebook"
+        hint={countOf(entryCount, 'entry', 'entries')}
+        warning="Every entry, note and photo is deleted. This cannot be undone."
+        verb="Clear"
+        done="Notebook cleared"
+        erase={notebook.clear}
+      />
+    </RowGroup>
+  );
+}

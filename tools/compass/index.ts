@@ -1,0 +1,2 @@
+export const Body = (): null => null;
+export const guide = { steps: [], trust: '' };
