@@ -1,8 +1,24 @@
 import '@expo/metro-runtime';
+// Installs the loader that dynamic imports need.
+import 'expo';
 
-import { launch } from './launch';
+import { addHandle } from './handle';
+
+const setup = window.parent.phoneSetup ?? {};
+const ownsPanel = !setup.scripted && window.parent === window;
+const roomForFrame = window.matchMedia('(min-width: 820px)');
 
 // Without an icon, the browser asks for one and logs an error.
 document.head.append(Object.assign(document.createElement('link'), { rel: 'icon', href: 'data:,' }));
 
-launch(window.phoneSetup ?? {});
+if (ownsPanel) roomForFrame.addEventListener('change', () => window.location.reload());
+
+if (ownsPanel && roomForFrame.matches) {
+  void import('./panel').then(({ showFrame }) => showFrame());
+} else {
+  // A static import would run the app in the framing window too, and a dynamic one would slow its start.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { launch } = require('./launch') as typeof import('./launch');
+  void launch(setup);
+  if (ownsPanel) addHandle();
+}

@@ -1,17 +1,29 @@
 import { registerRootComponent } from 'expo';
 
-import { storage } from '@/device/storage';
 import { Root } from '@/Root';
 
 import { browserHost } from './browser/host';
 import { rememberPhone } from './browser/memory';
+import { fillNotebookOnce, storageFor } from './browser/storage';
 import { createSimulatedPhone } from './phone';
+import type { PhoneControls } from './phone/controls';
 import type { PhoneSetup } from './phone/setup';
 
+function simulateOnFirstUse(phone: PhoneControls): void {
+  const unsubscribe = phone.store.subscribe(({ held }) => {
+    if (held.every((name) => name === 'keep-awake')) return;
+    unsubscribe();
+    void import('./simulation').then(({ simulate }) => simulate(phone));
+  });
+}
+
 /** Runs the app in this window, on a simulated phone. */
-export function launch(setup: PhoneSetup): void {
+export async function launch(setup: PhoneSetup): Promise<void> {
+  const storage = storageFor(setup.notebookEntries);
   const { device, controls } = createSimulatedPhone(setup, { ...browserHost, storage });
   window.phone = controls;
   window.addEventListener('pagehide', () => rememberPhone(controls, setup));
+  if (!setup.scripted) simulateOnFirstUse(controls);
+  if (setup.notebookEntries) await fillNotebookOnce(setup.notebookEntries);
   registerRootComponent(() => <Root device={device} />);
 }

@@ -1,6 +1,7 @@
 import type { Host } from '../phone/host';
 import { disk } from './disk';
 import { info } from './info';
+import { lens } from './lens';
 import { recallPhone } from './memory';
 import { pickPhoto } from './picker';
 import { sharing } from './sharing';
@@ -14,5 +15,7 @@ export const browserHost: Partial<Host> = {
   disk,
   sharing,
   speaker,
+  lens,
   pickPhoto,
+  recogniseText: async (uri) => (await import('./recogniser')).recogniseText(uri),
 };

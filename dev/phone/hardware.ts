@@ -12,13 +12,13 @@ const GUARDED_BY: Partial<Record<Fallible, Permission>> = {
   location: 'location',
 };
 
-export const isFitted = ({ missing }: PhoneState, part: Fallible): boolean =>
+export const isFitted = (missing: Hardware[], part: Fallible): boolean =>
   !missing.some((name) => name === part || (name === 'camera' && part === 'front-camera'));
 
 /** Why a part would not work now, or null if it would. */
 export function faultOf(state: PhoneState, part: Fallible): Error | null {
   const permission = GUARDED_BY[part];
-  if (!isFitted(state, part)) return new Error(`The simulated phone has no ${part}`);
+  if (!isFitted(state.missing, part)) return new Error(`The simulated phone has no ${part}`);
   if (state.faulty.includes(part)) return new Error(`The simulated ${part} failed`);
   if (permission && state.permissions[permission] !== 'granted') {
     return new Error(`The ${permission} permission has not been granted`);

@@ -48,7 +48,8 @@ export function createSimulatedPhone(setup: PhoneSetup = {}, borrowed: Partial<H
   const device: Device = {
     ...sensors,
     info: host.info,
-    findHardware: async () => new Set(ALL_HARDWARE.filter((name) => isFitted(store.getState(), name))),
+    findHardware: async () =>
+      new Set(ALL_HARDWARE.filter((name) => isFitted(store.getState().missing, name))),
     foreground: createForeground(store),
     permissions,
     keepAwake: () => hold(store, 'keep-awake'),

@@ -35,7 +35,8 @@ export type PhoneState = {
   notifications: Alarm[];
   /** A recording is driving the motion sensors in place of the pose. */
   isReplaying: boolean;
-  usesComputerMedia: boolean;
+  /** Whether the computer's own camera and microphone are used. `failed` means that one would not start. */
+  computerMedia: 'off' | 'on' | 'failed';
 };
 
 export type PhoneStore = StoreApi<PhoneState>;
@@ -64,7 +65,7 @@ export function createPhoneStore(setup: PhoneSetup, remembered?: Partial<PhoneSt
     alarms: [],
     notifications: [],
     isReplaying: false,
-    usesComputerMedia: false,
+    computerMedia: 'off',
     ...remembered,
   }));
 }

@@ -1,0 +1,48 @@
+import { toRadians, wrap180 } from '@/lib/angles';
+import { add, cross, scale, type Vector } from '@/lib/vector';
+
+import type { Pose } from '../phone/world';
+
+/** The world's axes: x east, y to magnetic north, z up. */
+export const UP: Vector = { x: 0, y: 0, z: 1 };
+const AXES: Vector[] = [{ x: 1, y: 0, z: 0 }, { x: 0, y: 1, z: 0 }, UP];
+
+const EASING = 0.2;
+const MOST_DEGREES_A_STEP = 5;
+
+/** Turns a vector in the plane of two axes, from the first towards the second. */
+function rotate(vector: Vector, from: keyof Vector, to: keyof Vector, degrees: number): Vector {
+  const [sin, cos] = [Math.sin(toRadians(degrees)), Math.cos(toRadians(degrees))];
+  const turned = { x: vector.x, y: vector.y, z: vector.z };
+  turned[from] = vector[from] * cos - vector[to] * sin;
+  turned[to] = vector[from] * sin + vector[to] * cos;
+  return turned;
+}
+
+/** A vector that is fixed in the world, as the phone's sensors see it. */
+export function inPhoneFrame(vector: Vector, pose: Pose): Vector {
+  const headed = rotate(vector, 'x', 'y', pose.heading);
+  const tilted = rotate(rotate(headed, 'z', 'y', pose.pitch), 'z', 'x', pose.roll);
+  return rotate(rotate(tilted, 'z', 'y', pose.stand), 'y', 'x', pose.turn);
+}
+
+/** What a gyroscope reads, in rad/s, during a small move. */
+export function turnRate(from: Pose, to: Pose, seconds: number): Vector {
+  const swept = AXES.map((axis) => cross(inPhoneFrame(axis, to), inPhoneFrame(axis, from)));
+  return scale(swept.reduce(add), 1 / (2 * seconds));
+}
+
+/** One step of a hand's movement. A jump would be a turn that no gyroscope could report. */
+export function easeTowards(pose: Pose, target: Pose): Pose {
+  const step = (angle: keyof Pose): number => {
+    const wanted = wrap180(target[angle] - pose[angle]) * EASING;
+    return pose[angle] + Math.sign(wanted) * Math.min(Math.abs(wanted), MOST_DEGREES_A_STEP);
+  };
+  return {
+    heading: step('heading'),
+    pitch: step('pitch'),
+    roll: step('roll'),
+    stand: step('stand'),
+    turn: step('turn'),
+  };
+}
