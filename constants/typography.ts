@@ -15,6 +15,7 @@ export type TextKindSpec = {
 };
 
 export const TEXT_KINDS = {
+  giant: { size: 84, line: 92, weight: 700, tone: 'ink', maxScale: 1 },
   display: { size: 60, line: 68, weight: 700, tone: 'ink', maxScale: 1.1 },
   value: { size: 36, line: 44, weight: 700, tone: 'ink', maxScale: 1.3 },
   figure: { size: 22, line: 28, weight: 700, tone: 'ink', maxScale: 1.5 },

@@ -29,8 +29,8 @@ function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
 function tailwindFor(scheme: Scheme): TailwindFn {
   const colors: Record<string, string> = { ...paletteFor(scheme, BRAND_HUE), transparent: 'transparent' };
   for (const hue of Object.keys(HUES) as Hue[]) {
-    const { accent, accentInk } = paletteFor(scheme, hue);
-    Object.assign(colors, { [hue]: accent, [`${hue}Ink`]: accentInk });
+    const { accent, accentInk, accentGlow } = paletteFor(scheme, hue);
+    Object.assign(colors, { [hue]: accent, [`${hue}Ink`]: accentInk, [`${hue}Glow`]: accentGlow });
   }
   return create({ theme: { colors, fontFamily: TYPEFACES } });
 }

@@ -3,8 +3,8 @@ import { useImperativeHandle, type RefObject } from 'react';
 import { createRequiredContext } from '@/context/required';
 import type { Reading } from '@/lib/records/entry';
 
-/** Gives the reading that is on screen, or a sentence that says why there is none. */
-export type ReadingSource = () => Reading | string;
+/** Gives the reading that is on screen, or else null or a sentence that says why there is none. */
+export type ReadingSource = () => Reading | string | null;
 
 const [ReadingSourceContext, useReadingSource] =
   createRequiredContext<RefObject<ReadingSource | null>>('tool');

@@ -33,7 +33,7 @@ export function Overlay({ label, motion, onClose, children }: Props): ReactNode 
     <Modal
       accessibilityLabel={label}
       isVisible={!closing}
-      style={tw('m-0')}
+      style={{ margin: 0 }}
       {...MOTIONS[motion]}
       animationInTiming={duration}
       animationOutTiming={duration}

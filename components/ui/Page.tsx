@@ -25,8 +25,8 @@ export function Page({ header, plain, children }: Props): ReactNode {
     >
       {!plain && (
         <View style={[tw('pointer-events-none absolute inset-0 overflow-hidden'), { top }]}>
-          <View style={tw('absolute -right-18 -top-22 h-60 w-60 rounded-full bg-accent/9')} />
-          <View style={tw('absolute -left-18 top-30 h-[190px] w-[190px] rounded-full bg-accent/6')} />
+          <View style={tw('absolute -right-18 -top-22 h-60 w-60 rounded-full bg-accentGlow/12')} />
+          <View style={tw('absolute -left-18 top-30 h-[190px] w-[190px] rounded-full bg-accentGlow/8')} />
         </View>
       )}
       <AboveKeyboard>

@@ -43,6 +43,7 @@ export type ColourRole =
   | keyof typeof SURFACES.light
   | 'accent'
   | 'accentInk'
+  | 'accentGlow'
   | 'good'
   | 'warning'
   | 'danger';
@@ -56,6 +57,7 @@ export function paletteFor(scheme: Scheme, hue: Hue): Palette {
     ...SURFACES[scheme],
     accent: HUES[hue][fill],
     accentInk: HUES[hue][text],
+    accentGlow: HUES[hue].bright,
     good: HUES.green[text],
     warning: HUES.amber[text],
     danger: HUES.red[text],

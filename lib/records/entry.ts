@@ -53,6 +53,10 @@ export type Reading = Pick<NotebookEntry, 'headline'> &
     pictureUri?: string;
   };
 
+/** Details from labels and their values, leaving out those that have none. */
+export const detailsFrom = (values: Record<string, string | false | null | undefined>): Detail[] =>
+  Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
+
 export const calibratedDetail = (isCalibrated: boolean): Detail => ({
   label: 'Calibrated',
   value: isCalibrated ? 'Yes' : 'No',

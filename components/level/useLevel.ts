@@ -1,0 +1,111 @@
+import { useRef, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import * as v from 'valibot';
+
+import { useDevice } from '@/context/device';
+import { useBeeper } from '@/hooks/useBeeper';
+import { useCalibration } from '@/hooks/useCalibration';
+import { useChoices } from '@/hooks/useChoices';
+import { useHaptics } from '@/hooks/useHaptics';
+import { useLive } from '@/hooks/useLive';
+import { useSamples } from '@/hooks/useSamples';
+import type { MotionSample } from '@/lib/device/sensors';
+import {
+  isLevel,
+  LEVEL_CALIBRATION,
+  offsetOf,
+  rawTilt,
+  readTilt,
+  worstOf,
+  type Face,
+  type LevelReading,
+  type Tilt,
+} from '@/lib/level/tilt';
+import type { Live } from '@/lib/live';
+import { defineChoices } from '@/lib/records/choices';
+import { calibratedDetail, type Detail } from '@/lib/records/entry';
+import { smooth } from '@/lib/smoothing';
+import type { Vector } from '@/lib/vector';
+
+/** The tick shakes the sensor, so the next one waits until the phone has clearly left level. */
+const TICK_AGAIN_DEG = 1;
+
+const CHOICES = defineChoices('levels', v.object({ beeps: v.boolean() }), { beeps: false });
+
+/** Degrees from where the user wants to be, on each axis. */
+export type Miss = { x: number; y: number };
+
+export type Level = {
+  live: Live<LevelReading | null>;
+  miss: SharedValue<Miss>;
+  isHeld: boolean;
+  setHeld: (isHeld: boolean) => void;
+  isZeroed: boolean;
+  setZeroed: (isZeroed: boolean) => void;
+  beeps: boolean;
+  setBeeps: (beeps: boolean) => void;
+  /** What a saved reading needs for it to be trusted later. */
+  detailsOf: (reading: LevelReading) => Detail[];
+};
+
+type Options = { findFace: (up: Vector, previous?: Face) => Face; missOf: (tilt: Tilt) => Miss };
+
+const beepGapMs = (degrees: number): number => (isLevel(degrees) ? 110 : Math.min(1200, 180 + degrees * 180));
+
+/** What both levels do with the accelerometer. */
+export function useLevel({ findFace, missOf }: Options): Level {
+  const { accelerometer } = useDevice();
+  const { corrections } = useCalibration(LEVEL_CALIBRATION);
+  const [{ beeps }, choose] = useChoices(CHOICES);
+  const vibrate = useHaptics();
+  const live = useLive<LevelReading | null>(null);
+  const miss = useSharedValue<Miss>({ x: 0, y: 0 });
+  const latest = useRef<{ up: MotionSample; face: Face } | null>(null);
+  const mayTick = useRef(true);
+  const [isHeld, setIsHeld] = useState(false);
+  const [zero, setZero] = useState<Tilt | null>(null);
+
+  useSamples(accelerometer, (sample) => {
+    const up = smooth(latest.current?.up ?? null, sample);
+    const face = findFace(up, latest.current?.face);
+    latest.current = { up, face };
+    if (isHeld) return;
+
+    const reading = readTilt(up, face, corrections, zero);
+    const { x, y } = missOf(reading);
+    live.publish(reading);
+    miss.set({ x, y });
+
+    const degrees = worstOf({ x, y });
+    if (degrees > TICK_AGAIN_DEG) mayTick.current = true;
+    if (mayTick.current && isLevel(degrees)) {
+      mayTick.current = false;
+      vibrate('light');
+    }
+  });
+
+  useBeeper(beeps && !isHeld, () => {
+    const reading = live.getState();
+    return reading && beepGapMs(worstOf(missOf(reading)));
+  });
+
+  return {
+    live,
+    miss,
+    isHeld,
+    setHeld: (holds) => {
+      // Drops a newer reading that has not been drawn yet.
+      live.publish(live.getState());
+      setIsHeld(holds);
+    },
+    isZeroed: zero !== null,
+    setZeroed: (zeroes) =>
+      setZero(zeroes && latest.current ? rawTilt(latest.current.up, latest.current.face) : null),
+    beeps,
+    setBeeps: (isOn) => choose({ beeps: isOn }),
+    detailsOf: ({ face, isRelative }) => [
+      { label: 'Measured from', value: isRelative ? 'Your own zero' : 'Level' },
+      calibratedDetail(offsetOf(face, corrections) !== null),
+    ],
+  };
+}

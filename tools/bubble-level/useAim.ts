@@ -1,0 +1,62 @@
+import * as v from 'valibot';
+
+import { useSetting } from '@/context/records';
+import { useChoices } from '@/hooks/useChoices';
+import { useNumbers } from '@/hooks/useNumbers';
+import { formatRise, SPAN_RULES } from '@/lib/level/slope';
+import { isLevel, worstOf, type Tilt } from '@/lib/level/tilt';
+import type { Amount } from '@/lib/numbers/amount';
+import { defineChoicesPerSystem } from '@/lib/records/choices';
+
+import { liftFor, missTowards, steeperAxis } from './advice';
+import { GRADIENT_UNITS, gradientOf, readTarget, spelledOut, type Gradient } from './gradient';
+
+const ChoicesSchema = v.object({ unit: v.picklist(GRADIENT_UNITS), span: v.string(), target: v.string() });
+
+const CHOICES = defineChoicesPerSystem('bubble-level', ChoicesSchema, () => ({
+  unit: '°' as const,
+  span: '',
+  target: '',
+}));
+
+type Choices = v.InferOutput<typeof ChoicesSchema>;
+
+/** What the user is aiming for, and what each tilt means against it. */
+export type Aim = {
+  choices: Choices;
+  choose: (change: Partial<Choices>) => void;
+  span: Amount;
+  target: Amount;
+  /** As they are shown away from their fields, or null if they are not set. */
+  spanText: string | null;
+  targetText: string | null;
+  missOf: (tilt: Tilt) => Tilt;
+  isMet: (tilt: Tilt) => boolean;
+  gradientAt: (tilt: Tilt) => Gradient;
+  instructionAt: (tilt: Tilt) => string;
+};
+
+export function useAim(): Aim {
+  const [system] = useSetting('unitSystem');
+  const { read, rounded, mark } = useNumbers();
+  const [choices, choose] = useChoices(CHOICES[system]);
+  const span = read(choices.span, SPAN_RULES[system]);
+  const target = readTarget(choices.target, choices.unit, mark);
+  const length = span.kind === 'value' ? span.value : null;
+  const targetDeg = target.kind === 'value' ? target.value : 0;
+  return {
+    choices,
+    choose,
+    span,
+    target,
+    spanText: length === null ? null : `${rounded(length, 2)} ${SPAN_RULES[system].unit}`,
+    targetText: targetDeg > 0 ? spelledOut(choices.target, choices.unit) : null,
+    missOf: (tilt) => missTowards(tilt, targetDeg),
+    isMet: (tilt) => isLevel(worstOf(missTowards(tilt, targetDeg))),
+    gradientAt: (tilt) => gradientOf(tilt[steeperAxis(tilt)], choices.unit, mark),
+    instructionAt: (tilt) => {
+      const { end, rise } = liftFor(tilt, targetDeg, length);
+      return `Raise the ${end} end${rise === null ? '' : ` ${formatRise(rise, system, mark)}`}`;
+    },
+  };
+}
