@@ -49,7 +49,7 @@ export const BLANK_READING = {
 /** What a tool hands over to be saved. */
 export type Reading = Pick<NotebookEntry, 'headline'> &
   Partial<Pick<NotebookEntry, keyof typeof BLANK_READING>> & {
-    /** A temporary picture to keep a copy of. The tool still discards it, once the save has settled. */
+    /** A temporary picture to keep a copy of. */
     pictureUri?: string;
   };
 
