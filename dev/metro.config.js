@@ -3,7 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const serveOcr = require('./serve-ocr');
 
-serveOcr();
+serveOcr(__dirname);
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];

@@ -8,8 +8,8 @@ const FILES = [
 ];
 
 /** Tesseract loads these by URL, and Metro cannot serve a script as an asset, so they go in public/. */
-module.exports = function serveOcr() {
+module.exports = function serveOcr(projectRoot) {
   for (const file of FILES) {
-    cpSync(require.resolve(file), path.join(__dirname, 'public/ocr', path.basename(file)));
+    cpSync(require.resolve(file), path.join(projectRoot, 'public/ocr', path.basename(file)));
   }
 };

@@ -26,7 +26,8 @@ function View({ store }: { store: PhoneStore }): ReactNode {
   useEffect(() => {
     if (!usesWebcam) return;
     return openComputerMedia(store, { video: true }, (srcObject) => {
-      webcam = Object.assign(document.createElement('video'), { muted: true, autoplay: true, srcObject });
+      webcam = Object.assign(document.createElement('video'), { muted: true, srcObject });
+      void webcam.play();
       const timer = setInterval(() => void paint(canvas.current, store.getState()), WEBCAM_FRAME_MS);
       return () => {
         clearInterval(timer);

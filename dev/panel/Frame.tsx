@@ -36,6 +36,7 @@ export function Frame(): ReactNode {
   const connect = (): void => {
     const app = frame.current?.contentWindow;
     if (!app) return;
+    window.phone = app.phone;
     setPhone(app.phone);
     app.navigation.addEventListener('currententrychange', () => {
       window.history.replaceState(null, '', app.location.href);

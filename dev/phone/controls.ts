@@ -16,6 +16,8 @@ export type PhoneControls = {
 
   /** Delivers one sample to current listeners. A `light` sample also sets what the camera meters. */
   emit: <Name extends SensorName>(name: Name, sample: Samples[Name]) => void;
+  /** The `t` that a live sample would have now. */
+  sampleTime: () => number;
   /** On a scripted phone only `lux` matters, and only to the camera. */
   setWorld: (change: Partial<World>) => void;
   setForeground: (isInFront: boolean) => void;

@@ -83,6 +83,7 @@ export function createSimulatedPhone(setup: PhoneSetup = {}, borrowed: Partial<H
       if ('lux' in sample) controls.setWorld({ lux: sample.lux });
       sensors[name].emit(sample);
     },
+    sampleTime: () => performance.now() / 1000,
     setWorld: (change) => store.setState(({ world }) => ({ world: { ...world, ...change } })),
     setForeground: (isInFront) => store.setState({ isInFront }),
     setStorageFull(isStorageFull) {

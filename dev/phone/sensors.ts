@@ -21,9 +21,6 @@ export type SensorName = keyof Samples;
 
 export type Sensor<Sample> = Stream<Sample> & { emit: (sample: Sample) => void };
 
-/** In seconds, and the same in the app's window as in the one that frames it. */
-export const sampleTime = (): number => (performance.timeOrigin + performance.now()) / 1000;
-
 /** Silent until something is emitted, and in use while anyone listens. */
 export function createSensor<Sample>(store: PhoneStore, name: SensorName): Sensor<Sample> {
   const listeners = new Set<{ onSample: (sample: Sample) => void }>();

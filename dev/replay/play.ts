@@ -1,13 +1,16 @@
 import type { Stop } from '@/lib/device/stream';
 
 import type { PhoneControls } from '../phone/controls';
-import { sampleTime } from '../phone/sensors';
 import type { RecordedRow } from './parse';
 
 type Progress = { onSecond: (second: number) => void; onEnd: () => void };
 
 /** Plays in real time, in place of the pose. A late tick catches up, so no sample is dropped. */
-export function playRecording({ store, emit }: PhoneControls, rows: RecordedRow[], progress: Progress): Stop {
+export function playRecording(
+  { store, emit, sampleTime }: PhoneControls,
+  rows: RecordedRow[],
+  progress: Progress,
+): Stop {
   const startedAt = sampleTime();
   let next = 0;
   store.setState({ isReplaying: true });

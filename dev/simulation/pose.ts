@@ -7,6 +7,8 @@ import type { Pose } from '../phone/world';
 export const UP: Vector = { x: 0, y: 0, z: 1 };
 const AXES: Vector[] = [{ x: 1, y: 0, z: 0 }, { x: 0, y: 1, z: 0 }, UP];
 
+const ANGLES: (keyof Pose)[] = ['heading', 'pitch', 'roll', 'stand', 'turn'];
+const ARRIVED_DEGREES = 0.01;
 const EASING = 0.2;
 const MOST_DEGREES_A_STEP = 5;
 
@@ -32,17 +34,13 @@ export function turnRate(from: Pose, to: Pose, seconds: number): Vector {
   return scale(swept.reduce(add), 1 / (2 * seconds));
 }
 
-/** One step of a hand's movement. A jump would be a turn that no gyroscope could report. */
+/** One step of a hand's movement, or `target` itself on arrival. No gyroscope could report a jump. */
 export function easeTowards(pose: Pose, target: Pose): Pose {
-  const step = (angle: keyof Pose): number => {
-    const wanted = wrap180(target[angle] - pose[angle]) * EASING;
-    return pose[angle] + Math.sign(wanted) * Math.min(Math.abs(wanted), MOST_DEGREES_A_STEP);
-  };
-  return {
-    heading: step('heading'),
-    pitch: step('pitch'),
-    roll: step('roll'),
-    stand: step('stand'),
-    turn: step('turn'),
-  };
+  const toGo = (angle: keyof Pose): number => wrap180(target[angle] - pose[angle]);
+  if (ANGLES.every((angle) => Math.abs(toGo(angle)) < ARRIVED_DEGREES)) return target;
+  const next = { ...pose };
+  for (const angle of ANGLES) {
+    next[angle] += Math.max(-MOST_DEGREES_A_STEP, Math.min(MOST_DEGREES_A_STEP, toGo(angle) * EASING));
+  }
+  return next;
 }

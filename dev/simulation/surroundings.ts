@@ -1,15 +1,14 @@
 import { toRadians, wrap180 } from '@/lib/angles';
 
-import { sampleTime } from '../phone/sensors';
 import { every, noise, type Source } from './source';
 
 const METRES_A_DEGREE = 111_195;
 
-export const pressure: Source = ({ store, emit }) =>
+export const pressure: Source = ({ store, emit, sampleTime }) =>
   every(250, () => emit('barometer', { hPa: store.getState().world.hPa + noise(0.015), t: sampleTime() }));
 
 /** Like a real light sensor, it reports when it starts and then only on change. */
-export const light: Source = ({ store, emit }) => {
+export const light: Source = ({ store, emit, sampleTime }) => {
   let reported: { lux: number; held: unknown } | undefined;
   return every(100, () => {
     const { world, held } = store.getState();

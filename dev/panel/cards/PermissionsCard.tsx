@@ -8,7 +8,6 @@ import { Switch } from '../parts/Switch';
 import { usePhone, usePhoneState } from '../usePhone';
 
 const STATE_NAMES = { granted: 'Allowed', denied: 'Refused', unasked: 'Not asked yet' };
-const TRIP_TO_SETTINGS_MS = 100;
 
 export function PermissionsCard(): ReactNode {
   const { store, setPermission, setForeground } = usePhone();
@@ -23,9 +22,10 @@ export function PermissionsCard(): ReactNode {
 
   // On a phone, changing a permission means leaving the app, which looks again when it comes back.
   const change = (name: Permission, isAllowed: boolean): void => {
-    if (store.getState().isInFront) setTimeout(() => setForeground(true), TRIP_TO_SETTINGS_MS);
+    const { isInFront } = store.getState();
     setForeground(false);
     setPermission(name, isAllowed ? 'granted' : 'denied');
+    setForeground(isInFront);
   };
 
   return (

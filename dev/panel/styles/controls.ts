@@ -22,7 +22,7 @@ export const CONTROL_STYLES = `
   .notifications button { width: 100%; margin-top: 8px; padding: 8px 12px; text-align: left; border-radius: 12px; }
 
   .slider {
-    display: grid; grid-template-columns: 98px 1fr 74px; gap: 4px; align-items: center;
+    display: grid; grid-template-columns: 100px 1fr 72px; gap: 6px; align-items: center;
     input { width: 100%; height: 28px; cursor: pointer; }
     span { font-family: var(--strong); font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
   }

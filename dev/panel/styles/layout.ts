@@ -29,15 +29,13 @@ export const LAYOUT_STYLES = `
   .beside { flex: 0 1 780px; min-width: 0; height: 100%; max-height: 1040px; padding-top: 8px; }
   .handset {
     position: relative; box-sizing: content-box; overflow: hidden; transform-origin: 0 0;
-    border: solid var(--black); border-radius: 32px;
+    border: solid var(--black); border-radius: 28px;
     box-shadow: 0 0 0 2px var(--edge), 0 16px 40px -16px var(--scrim);
   }
-  iframe { display: block; border: 0; }
+  iframe { display: block; border: 0; color-scheme: normal; }
   .veil {
     position: absolute; inset: 0; display: grid; gap: 16px; place-content: center;
     font: 16px/22px var(--strong); background: color-mix(in srgb, var(--page) 92%, transparent);
-    transition: opacity 150ms 150ms;
-    @starting-style { opacity: 0; }
   }
 
   .panel { display: flex; flex-direction: column; gap: 8px; height: 100%; }
@@ -52,7 +50,7 @@ export const LAYOUT_STYLES = `
   .torch { display: flex; gap: 12px; align-items: center; }
   .notifications { grid-column: 1 / -1; max-height: 124px; overflow-y: auto; }
   .pose { display: grid; grid-template-columns: auto 1fr; gap: 12px; align-items: center; }
-  .pair { display: grid; grid-template-columns: 1fr 1fr; column-gap: 12px; }
+  .pair { display: grid; grid-template-columns: 1fr 1fr; gap: 4px 12px; }
 }
 
 dialog.preview {
