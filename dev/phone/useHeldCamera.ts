@@ -15,8 +15,13 @@ export function useHeldCamera(
   useEffect(() => {
     const release = hold(store, 'camera');
     const unwatch = watchForFault(store, camera, (fault) => reportFault(fault));
-    if (!faultOf(store.getState(), camera)) reportReady();
+    let isMounted = true;
+    // A real camera is never ready before its parent's effects have run.
+    void Promise.resolve().then(() => {
+      if (isMounted && !faultOf(store.getState(), camera)) reportReady();
+    });
     return () => {
+      isMounted = false;
       unwatch();
       release();
     };
