@@ -13,7 +13,6 @@ import { Text } from './Text';
 export type KeyTarget = {
   type: (characters: string) => void;
   switchKeyboard: () => void;
-  keepFocus: () => void;
 };
 
 export const [KeyTargetContext, useKeyTarget] =
@@ -36,18 +35,17 @@ export function ExtraKeys(): ReactNode {
   if (!target) return null;
   const keyStyle = tw('max-w-20 flex-1 items-center justify-center');
   return (
-    <View style={tw('flex-row justify-center border-t border-edge bg-bar')}>
+    <View
+      style={tw('flex-row justify-center border-t border-edge bg-bar')}
+      // A press would otherwise take the focus from the field.
+      onPointerDown={(event) => event.preventDefault()}
+    >
       {KEYS.map(({ label, face, types }) => (
         <Tappable
           key={label}
           label={label}
           style={keyStyle}
-          onPressIn={target.keepFocus}
-          onPress={() => {
-            if (types) target.type(types);
-            else target.switchKeyboard();
-            target.keepFocus();
-          }}
+          onPress={() => (types ? target.type(types) : target.switchKeyboard())}
         >
           <Text kind={face.length === 1 ? 'figure' : 'small'} tone="ink" maxFontSizeMultiplier={1.1}>
             {face}

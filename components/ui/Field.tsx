@@ -63,7 +63,12 @@ export function Field({
         {accessory}
       </View>
       {message ? (
-        <Text kind="small" tone={problem ? 'danger' : 'quiet'} aria-live={problem ? 'polite' : 'off'}>
+        <Text
+          testID={problem ? 'field-problem' : undefined}
+          kind="small"
+          tone={problem ? 'danger' : 'quiet'}
+          aria-live={problem ? 'polite' : 'off'}
+        >
           {message}
         </Text>
       ) : null}

@@ -14,15 +14,13 @@ export type NumberFieldProps = Omit<FieldProps, 'value' | 'onChangeText' | 'ref'
 
 /** The one field for numbers. It keeps the text as typed, and says what it understood or why it could not. */
 export function NumberField({ amount, hint, problem, ...field }: NumberFieldProps): ReactNode {
-  const keys = useNumberKeys(field.value, field.onChangeText);
+  const { keys, hasFocus } = useNumberKeys(field.value, field.onChangeText);
   const understood = amount.kind === 'value' && amount.understood;
-  return (
-    <Field
-      kind="figure"
-      hint={understood ? `= ${understood}` : hint}
-      problem={amount.kind === 'problem' ? amount.message : problem}
-      {...keys}
-      {...field}
-    />
-  );
+  const messages = { hint: understood ? `= ${understood}` : hint, problem };
+  if (amount.kind === 'problem') {
+    // Half-typed text gets advice, which turns into an error only if it is left that way.
+    messages.hint = amount.message;
+    messages.problem = hasFocus && amount.mayBeHalfTyped ? null : amount.message;
+  }
+  return <Field kind="figure" {...messages} {...keys} {...field} />;
 }

@@ -82,6 +82,9 @@ describe.each(['.', ','])('with the decimal mark %s', (mark) => {
     [`5'3½"`, 'in', 63.5],
     ['5-1/2"', 'in', 5.5],
     ['5ft2', 'in', 62],
+    ['1/2-inch', 'mm', 12.7],
+    ['5/8ths of an inch', 'in', 0.625],
+    ['1 and 1/2 ft', 'in', 18],
     ['5ft3in', 'in', 63],
     ['5 ft. 3 in.', 'in', 63],
     ['5 Feet and 3 Inches', 'in', 63],
@@ -193,6 +196,20 @@ test.each([
   ['3', { max: 2.5 }, 'Enter 2.5 m or less'],
   ['0.1 + 0.2', { max: 0.3 }, 0.3],
 ])('%j under %j gives %j', (text, rules, expected) => expect(read(text, 'm', '.', rules)).toBe(expected));
+
+test.each([`5' 3 7/16"`, '0.5', '120 + 1/2', '30 cm', '1,234.5', '1e3'])(
+  'nothing on the way to %j is a definite error',
+  (text) => {
+    for (let typed = 1; typed <= text.length; typed++) {
+      const amount = readAmount(text.slice(0, typed), { unit: 'in', sign: 'positive', min: 0.25 }, '.');
+      expect(amount.kind === 'value' || amount.mayBeHalfTyped).toBe(true);
+    }
+  },
+);
+
+test('a negative length is a definite error', () => {
+  expect(readAmount('-5', { sign: 'zero-or-more' }, '.').mayBeHalfTyped).toBeUndefined();
+});
 
 test('blank text is empty, and over 200 characters is refused', () => {
   expect(readAmount(' \u00a0', {}, '.')).toEqual({ kind: 'empty' });

@@ -8,7 +8,7 @@ import { formatNumber, withSymbol } from './format';
 import { partsOf } from './parts';
 import { totalOf } from './total';
 import type { Problem } from './unreadable';
-import { orProblem, problem } from './unreadable';
+import { halfTyped, orProblem, problem } from './unreadable';
 
 export type AmountRules = {
   /** The field's unit. Any other unit of its category is converted to it. */
@@ -38,10 +38,12 @@ function describe(value: number, { unit, percent }: AmountRules, mark: DecimalMa
 
 function underRules(value: number, isPlain: boolean, rules: AmountRules, mark: DecimalMark): Amount {
   const { sign = 'any', min = -Infinity, max = Infinity } = rules;
+  // 0 comes before 0.5, and 1 before 120.
+  const tooSmall = value >= 0 && value < Infinity ? halfTyped : problem;
   const impossible = whyImpossible(value, sign, rules.unit);
-  if (impossible) return problem(impossible);
+  if (impossible) return tooSmall(impossible);
   if (rules.whole && !Number.isInteger(value)) return problem('Enter a whole number');
-  if (value < min) return problem(`Enter ${describe(min, rules, mark)} or more`);
+  if (value < min) return tooSmall(`Enter ${describe(min, rules, mark)} or more`);
   if (value > max) return problem(`Enter ${describe(max, rules, mark)} or less`);
   return { kind: 'value', value, understood: isPlain ? null : describe(value, rules, mark) };
 }

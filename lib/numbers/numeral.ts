@@ -41,8 +41,8 @@ export function leadingNumeral(text: string, mark: DecimalMark): Numeral | null 
   const first = leadingDecimal(text, mark);
   if (!first) return null;
   const rest = text.slice(first.text.length);
-  // Tradespeople write 5-1/2 for five and a half.
-  const slash = /^(?:[ -](\d+))? ?\/ ?/.exec(rest);
+  // Tradespeople write 5-1/2 for five and a half, and cooks 5 and 1/2.
+  const slash = /^(?:(?:[ -]| (?:and|&) )(\d+))? ?\/ ?/i.exec(rest);
   if (!slash) return first;
 
   const bottom = leadingDecimal(rest.slice(slash[0].length), mark);

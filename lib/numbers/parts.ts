@@ -14,6 +14,8 @@ export type Label = { text: string; units: Unit[] };
 export type Part = { joint: string; numeral: Numeral; label: Label | null };
 
 const LONGEST_UNIT_NAME = 48;
+/** What may stand between a number and its unit: 12-inch, 5/8ths of an inch, 1/2 a cup. */
+const FILLER = /^(-|(ths?)?( of)?( an?)? )(?=[a-z])/i;
 const WORD = /^[a-zà-öø-ÿ]+/i;
 
 /** The longest unit name that the text starts with. Names may hold spaces and digits, as L/100 km does. */
@@ -68,7 +70,7 @@ export function partsOf(text: string, category: Category | undefined, mark: Deci
     rest = rest.slice(joint.length);
     const numeral = leadingNumeral(rest, mark);
     if (!numeral) throw new Unreadable(whyNoNumber(rest, joint, parts.length === 0));
-    rest = rest.slice(numeral.text.length);
+    rest = rest.slice(numeral.text.length).replace(FILLER, ' ');
     const label = labelIn(rest.trimStart(), category, !rest.startsWith(' '));
     if (label) rest = rest.trimStart().slice(label.text.length);
     parts.push({ joint, numeral, label });

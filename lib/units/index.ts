@@ -4,5 +4,5 @@ export type { Conversion } from './convert';
 export { convert, convertChecked } from './convert';
 export { formatInParts, formatQuantity } from './print';
 export type { Unit } from './units';
-export { allUnits, isUnitId, unitById, unitBySymbol, unitsOf } from './units';
+export { allUnits, isUnitId, titleOf, unitById, unitBySymbol, unitsOf } from './units';
 export { searchUnits } from './search';

@@ -10,11 +10,21 @@ import { convertChecked } from './convert';
 import { unitsNamed } from './names';
 import type { Phrasing } from './phrasing';
 import { phrasingsOf } from './phrasing';
+import { formatQuantity } from './print';
 import type { Unit } from './units';
 import { shareRegion } from './units';
 
-/** `value` in `from` is `result` in `to`. `text` fills the converter's field, where it reads as `value`. */
-export type Answer = { from: Unit; to: Unit; value: number; result: number; text: string };
+/** `value` in `from` is `result` in `to`. */
+export type Answer = {
+  from: Unit;
+  to: Unit;
+  value: number;
+  result: number;
+  /** Fills the converter's field, where it reads as `value`. */
+  text: string;
+  /** The amount with its unit, as it is shown beside the result. */
+  given: string;
+};
 
 /** There is an answer for each meaning of a word such as "cup", the likeliest first. Show them all. */
 export type Question = { kind: 'answers'; answers: Answer[] } | Problem;
@@ -45,7 +55,13 @@ function withCapitalBytes({ amount, target }: Phrasing): Phrasing {
 
 /** The targets are all of one category. */
 function answerIn(amount: string, targets: Unit[], mark: DecimalMark): Question | null {
-  const parts = partsOf(amount, targets[0].category, mark);
+  const { category } = targets[0];
+  // Runners ask for "5k in miles".
+  const parts = partsOf(
+    category.id === 'length' ? amount.replace(/(\d)k$/i, '$1 km') : amount,
+    category,
+    mark,
+  );
   const sources = parts.find((part) => part.label)?.label?.units;
   if (!sources) return null;
   const text = parts.length === 1 ? parts[0].joint.trim() + parts[0].numeral.text : amount;
@@ -54,8 +70,9 @@ function answerIn(amount: string, targets: Unit[], mark: DecimalMark): Question 
   for (const [from, to] of likelyPairs(sources, targets)) {
     const value = totalOf(parts, from);
     const conversion = convertChecked(value, from.id, to.id);
+    const given = parts.length === 1 ? formatQuantity(value, from.id, mark) : amount;
     if (conversion.kind === 'problem') refusal = conversion;
-    else answers.push({ from, to, value, result: conversion.value, text });
+    else answers.push({ from, to, value, result: conversion.value, text, given });
   }
   return answers.length > 0 ? { kind: 'answers', answers } : refusal;
 }
@@ -73,7 +90,8 @@ export function readQuestion(text: string, mark: DecimalMark): Question | null {
     for (const category of new Set(targets.map((unit) => unit.category))) {
       const inCategory = targets.filter((unit) => unit.category === category);
       const outcome = orProblem(() => answerIn(amount, inCategory, mark));
-      if (outcome?.kind === 'answers') return outcome;
+      // An amount that was read and refused gets no second try: -5 kg is not taken for a force.
+      if (outcome?.kind === 'answers' || (outcome && !outcome.mayBeHalfTyped)) return outcome;
       firstProblem ??= outcome;
     }
   }

@@ -51,3 +51,6 @@ export function shareRegion(one: Unit, other: Unit): boolean {
   const [, region] = one.id.split('-');
   return region !== undefined && other.id.endsWith(`-${region}`);
 }
+
+/** The name as it starts a line. */
+export const titleOf = ({ name }: Unit): string => name[0].toUpperCase() + name.slice(1);

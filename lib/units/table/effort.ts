@@ -17,9 +17,10 @@ export const force = [
   ['daN', 'daN', 'decanewton', 10],
   ['kN', 'kN', 'kilonewton', 1e3],
   ['gf', 'gf', 'gram-force', GRAVITY / 1000],
-  ['kgf', 'kgf', 'kilogram-force', GRAVITY, 'kilopond, kp'],
+  // Loads are given in plain kilograms and pounds.
+  ['kgf', 'kgf', 'kilogram-force', GRAVITY, 'kilopond, kp, kg'],
   ['ozf', 'ozf', 'ounce-force', POUND_FORCE / 16],
-  ['lbf', 'lbf', 'pound-force', POUND_FORCE],
+  ['lbf', 'lbf', 'pound-force', POUND_FORCE, 'lb'],
   ['kip', 'kip', 'kip', 1000 * POUND_FORCE],
   ['dyn', 'dyn', 'dyne', 1e-5],
 ] as const satisfies Row[];
@@ -81,7 +82,8 @@ export const power = [
   ['mW', 'mW', 'milliwatt', 1e-3],
   ['hp', 'hp', 'imperial horsepower', 550 * POUND_FORCE * FOOT, 'bhp, mechanical horsepower'],
   ['PS', 'PS', 'metric horsepower', 75 * GRAVITY, 'cv'],
-  ['BTU/h', 'BTU/h', 'BTU per hour', BTU / HOUR, 'BTU (IT) per hour, BTUh'],
+  // Radiators and air conditioners are sold by the "BTU", with the hour left out.
+  ['BTU/h', 'BTU/h', 'BTU per hour', BTU / HOUR, 'BTU (IT) per hour, BTUh, BTU'],
   ['kcal/h', 'kcal/h', 'kilocalorie per hour', (1e3 * CALORIE) / HOUR],
   ['TR', 'TR', 'ton of refrigeration', (12000 * BTU) / HOUR],
 ] as const satisfies Row[];

@@ -4,8 +4,8 @@ import { FOOT } from './row';
 export const dataSize = [
   ['B', 'B', 'byte', 1],
   ['kB', 'kB', 'kilobyte', 1e3, 'KB'],
-  ['MB', 'MB', 'megabyte', 1e6],
-  ['GB', 'GB', 'gigabyte', 1e9],
+  ['MB', 'MB', 'megabyte', 1e6, 'meg'],
+  ['GB', 'GB', 'gigabyte', 1e9, 'gig'],
   ['TB', 'TB', 'terabyte', 1e12],
   ['PB', 'PB', 'petabyte', 1e15],
   ['KiB', 'KiB', 'kibibyte', 2 ** 10],

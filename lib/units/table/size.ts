@@ -54,7 +54,7 @@ export const volume = [
   ['ft3', 'ft³', 'cubic foot', FOOT ** 3, 'cuft'],
   ['yd3', 'yd³', 'cubic yard', YARD ** 3, 'cuyd'],
   ['tsp-us', 'US tsp', 'US teaspoon', US_GALLON / 768],
-  ['tbsp-us', 'US tbsp', 'US tablespoon', US_GALLON / 256],
+  ['tbsp-us', 'US tbsp', 'US tablespoon', US_GALLON / 256, 'US tbs, US tblsp'],
   ['floz-us', 'US fl oz', 'US fluid ounce', US_GALLON / 128, 'US oz'],
   ['cup-us', 'US cup', 'US cup', US_GALLON / 16, 'US customary cup'],
   ['pt-us', 'US pt', 'US pint', US_GALLON / 8, 'US liquid pint'],
@@ -66,7 +66,7 @@ export const volume = [
   ['qt-uk', 'UK qt', 'imperial quart', UK_GALLON / 4],
   ['gal-uk', 'UK gal', 'imperial gallon', UK_GALLON],
   ['tsp-metric', 'metric tsp', 'metric (UK) teaspoon', 5e-6, 'UK tsp'],
-  ['tbsp-metric', 'metric tbsp', 'metric (UK) tablespoon', 15e-6, 'UK tbsp'],
+  ['tbsp-metric', 'metric tbsp', 'metric (UK) tablespoon', 15e-6, 'UK tbsp, UK tbs, UK tblsp'],
   ['dsp-metric', 'metric dsp', 'metric dessertspoon', 10e-6, 'UK dessertspoon'],
   ['cup-metric', 'metric cup', 'metric cup', 250e-6],
   ['uL', 'µL', 'microlitre', 1e-9],
@@ -83,7 +83,8 @@ export const volume = [
 
 export const mass = [
   ['mg', 'mg', 'milligram', 1e-6],
-  ['g', 'g', 'gram', 1e-3, 'gm'],
+  // In recipes "gr" is a gram, though it is the symbol of the grain.
+  ['g', 'g', 'gram', 1e-3, 'gm, gr'],
   ['kg', 'kg', 'kilogram', 1, 'kilo'],
   ['t', 't', 'tonne', 1e3, 'metric ton, metric tonne, =MT'],
   ['oz', 'oz', 'ounce', OUNCE],

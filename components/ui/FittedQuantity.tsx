@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { clamp } from '@/lib/clamp';
+import { withSymbol } from '@/lib/numbers/format';
+
+import { Text } from './Text';
+
+/** As shares of the number's font size. */
+const DIGIT_WIDTH = 0.63;
+const SYMBOL_SIZE = 0.6;
+
+type Props = {
+  number: string;
+  symbol: string;
+  /** How much of the window's width it cannot use. */
+  inset: number;
+};
+
+/** A result on a gradient, as large as fits one line. It is sized by counting, so it never waits for a layout. */
+export function FittedQuantity({ number, symbol, inset }: Props): ReactNode {
+  const room = useWindowDimensions().width - inset;
+  const [figure, ...words] = withSymbol(number, symbol).split(' ');
+  const ending = words.map((word) => ` ${word}`).join('');
+  const widthInEms = DIGIT_WIDTH * (figure.length + ending.length * SYMBOL_SIZE);
+  const fontSize = clamp(Math.floor(room / widthInEms), 20, 40);
+  return (
+    <Text kind="value" tone="white" tabular allowFontScaling={false} style={{ fontSize }}>
+      {figure}
+      <Text kind="value" tone="white" allowFontScaling={false} style={{ fontSize: fontSize * SYMBOL_SIZE }}>
+        {ending}
+      </Text>
+    </Text>
+  );
+}
