@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { PageBody } from '@/components/ui/Page';
+
+import { CategoryRow } from './CategoryRow';
+import { EveryUnit } from './EveryUnit';
+import { categoryOf, type Link, type Side } from './memory';
+import { PairCard } from './PairCard';
+import { UnitSheet } from './UnitSheet';
+import { useRequest } from './useRequest';
+
+function Converter({ link }: { link: Link }): ReactNode {
+  const { request, settled, type, swap, chooseCategory, chooseUnit } = useRequest(link);
+  const [picking, setPicking] = useState<Side | null>(null);
+  // Null in the first frame, which draws only the field, the result and the nearest chips.
+  const listed = useDeferredValue<typeof settled | null>(settled, null);
+
+  function pick(side: Side): void {
+    Keyboard.dismiss();
+    setPicking(side);
+  }
+
+  return (
+    <>
+      <PageBody>
+        <CategoryRow value={categoryOf(request.from)} isWhole={listed !== null} onChange={chooseCategory} />
+        <PairCard request={request} onType={type} onSwap={swap} onPick={pick} />
+        {listed && <EveryUnit request={listed} />}
+      </PageBody>
+      {picking && (
+        <UnitSheet
+          title={`Convert ${picking}`}
+          value={request[picking]}
+          onChange={(unit) => chooseUnit(picking, unit)}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Opens filled in from `?value=5&from=ft&to=cm`, and starts afresh on another such link. */
+export function LinkedConverter(): ReactNode {
+  const { value, from, to } = useLocalSearchParams();
+  return <Converter key={[value, from, to].join()} link={{ value, from, to }} />;
+}
