@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
 
-import { Placard } from '@/components/ui/Placard';
+import { Notice } from '@/components/ui/Notice';
+import { useNumbers } from '@/hooks/useNumbers';
 import { searchTools } from '@/lib/search';
+import { readQuestion } from '@/lib/units/question';
 
+import { Answers } from './Answers';
+import { NoMatch } from './NoMatch';
 import { TileGrid } from './TileGrid';
 
-export function SearchResults({ query }: { query: string }): ReactNode {
+export type SearchProps = { query: string; onAsk: (query: string) => void };
+
+export function SearchResults({ query, onAsk }: SearchProps): ReactNode {
+  const question = readQuestion(query, useNumbers().mark);
   const tools = searchTools(query);
-  if (tools.length > 0) return <TileGrid title="Tools" tools={tools} />;
+  if (!question && tools.length === 0) return <NoMatch query={query} onAsk={onAsk} />;
   return (
-    <Placard
-      icon="search-outline"
-      title="No tool matches that"
-      hint="Try a word for the job, such as “shelf”, “paint” or “noise”."
-    />
+    <>
+      {question?.kind === 'answers' && <Answers answers={question.answers} />}
+      {question?.kind === 'problem' && <Notice title="That does not convert">{question.message}</Notice>}
+      {tools.length > 0 && <TileGrid title="Tools" tools={tools} />}
+    </>
   );
 }
