@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Image, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PermissionGate } from '@/components/tool/PermissionGate';
 import { Placard } from '@/components/ui/Placard';
@@ -10,6 +10,7 @@ import { useLook } from '@/context/look';
 import { useWhileActive } from '@/hooks/useWhileActive';
 import type { CameraFeedProps } from '@/lib/device/camera';
 
+import { Still } from './Still';
 import type { Camera } from './useCamera';
 import { useCameraTurn } from './useCameraTurn';
 
@@ -18,6 +19,8 @@ type FeedProps = Partial<Pick<CameraFeedProps, 'facing' | 'zoom' | 'torch' | 'ex
 };
 
 type Props = FeedProps & {
+  /** Lets the user zoom and pan the frozen picture. Overlays do not move with it. */
+  zoomsFrozen?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Drawn over the picture, live or frozen, in the dark scheme. */
   children?: ReactNode;
@@ -42,7 +45,7 @@ function Feed({
   );
 }
 
-function Scene({ children, ...feed }: Omit<Props, 'style'>): ReactNode {
+function Scene({ children, zoomsFrozen, ...feed }: Omit<Props, 'style'>): ReactNode {
   const { tw } = useLook();
   const hasTurn = useCameraTurn();
   const [hasFailed, setHasFailed] = useState(false);
@@ -67,16 +70,7 @@ function Scene({ children, ...feed }: Omit<Props, 'style'>): ReactNode {
     <Tinted scheme="dark">
       <View style={tw('absolute inset-0 bg-black')}>
         {hasTurn && !isCovered && <Feed {...feed} onFault={() => setHasFailed(true)} />}
-        {frozen && (
-          <Image
-            accessible
-            accessibilityLabel="Frozen picture"
-            source={{ uri: frozen.uri }}
-            fadeDuration={0}
-            style={tw('absolute inset-0')}
-            onLoadEnd={() => setDrawnUri(frozen.uri)}
-          />
-        )}
+        {frozen && <Still uri={frozen.uri} zoomable={zoomsFrozen} onDrawn={() => setDrawnUri(frozen.uri)} />}
         <View style={tw('pointer-events-box-none absolute inset-0')}>{children}</View>
       </View>
     </Tinted>

@@ -14,3 +14,5 @@ export function holdPicture(images: Pick<ImageStore, 'discard'>, uri: string): S
   holdersOf.set(uri, holders.add(release));
   return release;
 }
+
+export const isHeld = (uri: string): boolean => holdersOf.has(uri);

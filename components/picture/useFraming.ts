@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { createStore, useStore } from 'zustand';
+
+import type { Size } from '@/components/ui/Stage';
+import { confine, UNZOOMED, type Framing } from '@/lib/pictures/framing';
+
+const GLIDE = { duration: 160 };
+
+type Change = (framing: Framing) => Framing;
+
+type FramingControl = {
+  shown: SharedValue<Framing>;
+  scale: number;
+  /** Moves at once, to stay under a finger. */
+  follow: (change: Change) => void;
+  glide: (change: Change) => void;
+};
+
+export function useFraming(fitted: Size, window: Size): FramingControl {
+  // Kept apart from what is shown, so that quick taps add up while the picture is still gliding.
+  const [target] = useState(() => createStore(() => UNZOOMED));
+  const shown = useSharedValue({ ...UNZOOMED });
+
+  function aim(change: Change): Framing {
+    target.setState(confine(change(target.getState()), fitted, window));
+    return { ...target.getState() };
+  }
+
+  return {
+    shown,
+    scale: useStore(target, ({ scale }) => scale),
+    follow: (change) => shown.set(aim(change)),
+    glide: (change) => shown.set(withTiming(aim(change), GLIDE)),
+  };
+}
