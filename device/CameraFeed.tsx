@@ -10,7 +10,7 @@ import { load } from './libraries';
 import { isIos } from './platform';
 import { bestEffort } from './tasks';
 
-function OneCamera({ facing, zoom, torch, onReady, onFault }: CameraFeedProps): ReactNode {
+function OneCamera({ facing, zoom, torch, exposure, onReady, onFault }: CameraFeedProps): ReactNode {
   const { CameraView: Preview } = load.camera();
   const view = useRef<CameraView>(null);
   const opening = useRef<Promise<CameraSession>>(null);
@@ -48,6 +48,8 @@ function OneCamera({ facing, zoom, torch, onReady, onFault }: CameraFeedProps): 
       zoom={nativeZoom(zoom, session?.maxZoom ?? null)}
       // iOS can lose a torch setting that is made before the camera runs.
       enableTorch={torch && session !== null}
+      // Our patch adds this property. Without the patch it is ignored.
+      {...{ exposure }}
       animateShutter={false}
       onCameraReady={open}
       onMountError={({ message }) => onFault(new Error(message))}

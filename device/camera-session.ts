@@ -38,9 +38,16 @@ function readExposure(exif: Record<string, unknown>): Exposure | null {
   return Object.values(exposure).every((value) => value > 0) ? exposure : null;
 }
 
-/** expo-camera reports neither limit. */
-async function readLimits(_view: CameraView): Promise<Pick<CameraSession, 'maxZoom' | 'exposureRange'>> {
-  return { maxZoom: null, exposureRange: null };
+/** What our patch adds to expo-camera's view. A build without the patch reports no limits. */
+type PatchedView = CameraView & {
+  getLimitsAsync?: () => Promise<{ maxZoom: number; minExposure: number; maxExposure: number } | null>;
+};
+
+async function readLimits(view: PatchedView): Promise<Pick<CameraSession, 'maxZoom' | 'exposureRange'>> {
+  const limits = await view.getLimitsAsync?.();
+  if (!limits) return { maxZoom: null, exposureRange: null };
+  const { maxZoom, minExposure: min, maxExposure: max } = limits;
+  return { maxZoom, exposureRange: min < max ? { min, max } : null };
 }
 
 /** The `zoom` prop that magnifies by `maxZoom ** zoom`. iOS works that way, but Android multiplies the two. */

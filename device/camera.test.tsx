@@ -3,9 +3,11 @@ import { act, render, screen } from '@testing-library/react-native';
 import { native, onIos, setAppState } from '@/test/native';
 import { cachedPicture } from '@/test/native/files';
 
+import { CameraView } from 'expo-camera';
+
 import { nativeZoom } from './camera-session';
+import { cameraTorch } from './camera-torch';
 import { CameraFeed } from './CameraFeed';
-import { cameraTorch } from './torch';
 
 const { takePicture, getAvailableLenses, pausePreview } = native.cameraView;
 const [onReady, onFault] = [jest.fn(), jest.fn()];
@@ -55,6 +57,27 @@ describe('camera', () => {
   test('zoom is geometric on both platforms', () => {
     const magnification = (prop) => (onIos ? 16 ** prop : Math.max(1, prop * 16));
     expect([0, 0.5, 1].map((zoom) => magnification(nativeZoom(zoom, 16)))).toEqual([1, 4, 16]);
+  });
+
+  test('reports its limits, and passes zoom and exposure on', async () => {
+    expect(await startSession()).toMatchObject({ maxZoom: 16, exposureRange: { min: -2, max: 2 } });
+    screen.rerender(feed({ zoom: 0.5, exposure: -1.5 }));
+    expect(view()).toMatchObject({ zoom: onIos ? 0.5 : 4 / 16, exposure: -1.5 });
+  });
+
+  test('offers no exposure where the camera has no range', async () => {
+    native.cameraView.getLimits.mockResolvedValueOnce({ maxZoom: 4, minExposure: 0, maxExposure: 0 });
+    expect(await startSession()).toMatchObject({ maxZoom: 4, exposureRange: null });
+  });
+
+  test.each([
+    ['the native code', native.cameraView, 'getLimits'],
+    ['the JavaScript', CameraView.prototype, 'getLimitsAsync'],
+  ])('works when %s lacks our patch', async (_, owner, name) => {
+    const patched = owner[name];
+    owner[name] = undefined;
+    const session = await startSession().finally(() => (owner[name] = patched));
+    expect(session).toMatchObject({ maxZoom: null, exposureRange: null });
   });
 
   test('a capture that hangs rejects, lets the next one go, and has its late file deleted', async () => {

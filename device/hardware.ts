@@ -9,12 +9,13 @@ import {
 } from 'expo-sensors';
 
 import type { Hardware } from '@/constants/hardware';
+import { pocketHardware } from '@/modules/pocket-hardware';
 
 import { isIos } from './platform';
 
-/** iOS lists no features, so there the answer is what every model has. */
-const hasFeature = async (name: string, onIos = true): Promise<boolean> =>
-  isIos ? onIos : hasPlatformFeatureAsync(`android.hardware.${name}`);
+/** iOS lists no features, so there the answer is our module's, or else what every model has. */
+const hasFeature = async (name: string, onIos?: () => boolean | undefined): Promise<boolean> =>
+  isIos ? (onIos?.() ?? true) : hasPlatformFeatureAsync(`android.hardware.${name}`);
 
 const PROBES: Record<Hardware, () => Promise<boolean>> = {
   accelerometer: () => Accelerometer.isAvailableAsync(),
@@ -26,9 +27,12 @@ const PROBES: Record<Hardware, () => Promise<boolean>> = {
   light: () => LightSensor.isAvailableAsync(),
   location: () => hasFeature('location.gps'),
   microphone: () => hasFeature('microphone'),
-  camera: () => hasFeature('camera'),
-  'front-camera': () => hasFeature('camera.front'),
-  torch: () => hasFeature('camera.flash', deviceType === DeviceType.PHONE),
+  camera: () => hasFeature('camera', () => pocketHardware?.hasCamera?.('back')),
+  'front-camera': () => hasFeature('camera.front', () => pocketHardware?.hasCamera?.('front')),
+  torch: () =>
+    hasFeature('camera.flash', () =>
+      pocketHardware ? pocketHardware.torchLevels() > 0 : deviceType === DeviceType.PHONE,
+    ),
 };
 
 export async function findHardware(): Promise<ReadonlySet<Hardware>> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Directory, File } from 'expo-file-system';
 
 import type { ImageStore } from '@/lib/device/pictures';
+import { pocketHardware } from '@/modules/pocket-hardware';
 
 import { load } from './libraries';
 import { bestEffort } from './tasks';
@@ -26,6 +27,7 @@ export const images: ImageStore = {
     const path = `${KEPT_FOLDER}/${randomUUID()}${source.extension}`;
     const copy = keptFile(path);
     copy.parentDirectory.create({ idempotent: true });
+    pocketHardware?.excludeFromBackup?.(copy.parentDirectory.uri);
     try {
       await source.copy(copy);
     } catch (error) {

@@ -4,22 +4,23 @@ import type { Device } from '@/lib/device';
 
 import { alarms } from './alarms';
 import { CameraFeed } from './CameraFeed';
+import { screenDensity } from './density';
 import { foreground } from './foreground';
 import { vibrate } from './haptics';
 import { findHardware } from './hardware';
 import { images } from './images';
 import { readPhoneInfo } from './info';
+import { keepAwake } from './keep-awake';
 import { location } from './location';
 import { microphone } from './microphone';
 import { permissions } from './permissions';
 import { pickPicture } from './picker';
 import { recogniseText } from './recogniser';
-import { keepAwake, screenDensity } from './screen';
 import { sensors } from './sensors';
 import { sharing } from './sharing';
 import { speaker } from './speaker';
 import { storage } from './storage';
-import { cameraTorch } from './torch';
+import { torch } from './torch';
 
 export const phone: Device = {
   ...sensors,
@@ -38,7 +39,7 @@ export const phone: Device = {
   microphone,
   speaker,
   alarms,
-  torch: cameraTorch,
+  torch,
   CameraFeed,
   pickPicture,
   recogniseText,

@@ -18,6 +18,7 @@ const sensor = (name: string, members = {}) =>
 const cameraView = {
   getAvailableLenses: resolving(['Back Camera']),
   takePicture: resolving({ uri: 'file:///mock/cache/Camera/frame.jpg', width: 3, height: 4, format: 'jpg' }),
+  getLimits: resolving({ maxZoom: 16, minExposure: -2, maxExposure: 2 }),
   pausePreview: resolving(),
   resumePreview: resolving(),
 };
@@ -66,7 +67,7 @@ export const native = {
     getCameraPermissionsAsync: granted(),
     requestCameraPermissionsAsync: granted(),
   }),
-  cameraView,
+  cameraView: NativeCamera.prototype,
   picker: fakeModule('ExponentImagePicker', {
     launchImageLibraryAsync: resolving({ canceled: true, assets: null }),
   }),

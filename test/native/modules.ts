@@ -3,8 +3,11 @@
 import { AppState, Platform } from 'react-native';
 
 const core = jest.requireMock('expo-modules-core');
-// The preset poses as Expo Go, which this app never runs in.
-const fakes = new Map<string, unknown>([['ExpoGo', null]]);
+// The preset poses as Expo Go, which this app never runs in. Our own module is absent until it is faked.
+const fakes = new Map<string, unknown>([
+  ['ExpoGo', null],
+  ['PocketHardware', null],
+]);
 
 for (const lookUp of ['requireNativeModule', 'requireOptionalNativeModule']) {
   const fromPreset = core[lookUp];
