@@ -5,6 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { TimerWatch } from '@/components/timers/TimerWatch';
 import { BRAND_HUE } from '@/constants/colours/accents';
 import { HardwareContext } from '@/context/device';
 import { LookContext, lookOf } from '@/context/look';
@@ -23,14 +24,16 @@ function Screens(): ReactNode {
     <LookContext value={look}>
       <StatusBar style={look.scheme === 'dark' ? 'light' : 'dark'} />
       <GestureHandlerRootView>
-        {/* From iOS 26 a swipe anywhere goes back, which would fight every slider and marker. */}
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            fullScreenGestureEnabled: false,
-            contentStyle: look.tw('bg-page'),
-          }}
-        />
+        <TimerWatch>
+          {/* From iOS 26 a swipe anywhere goes back, which would fight every slider and marker. */}
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              fullScreenGestureEnabled: false,
+              contentStyle: look.tw('bg-page'),
+            }}
+          />
+        </TimerWatch>
       </GestureHandlerRootView>
     </LookContext>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { HomeTimers } from '@/components/timers/HomeTimers';
 import { Chips } from '@/components/ui/Chips';
 import { CATALOGUE, GROUPS, type Group } from '@/constants/catalogue';
 
@@ -14,6 +15,7 @@ export function Shelves(): ReactNode {
   const [filter, setFilter] = useState<Group | 'All'>('All');
   return (
     <>
+      <HomeTimers />
       <Chips label="Groups" options={FILTERS} value={filter} onChange={setFilter} />
       {filter === 'All' && <Favourites />}
       {SHELVES.filter(({ group }) => filter === 'All' || filter === group).map(({ group, tools }) => (

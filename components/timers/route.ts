@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openTimers = (): void => router.navigate('/tools/timers');

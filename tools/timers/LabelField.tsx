@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Field, type FieldProps } from '@/components/ui/Field';
+
+const LONGEST_LABEL = 40;
+
+export function LabelField(field: Omit<FieldProps, 'label'>): ReactNode {
+  return (
+    <Field
+      label="Label"
+      placeholder="Such as Pasta"
+      maxLength={LONGEST_LABEL}
+      enterKeyHint="done"
+      {...field}
+    />
+  );
+}

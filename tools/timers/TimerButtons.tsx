@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/ui/Button';
+import { useLook } from '@/context/look';
+import { useRecords } from '@/context/records';
+import { useToaster } from '@/context/toast';
+import type { Timer } from '@/lib/records/time';
+import {
+  changeTimer,
+  paused,
+  restarted,
+  resumed,
+  withExtraMinute,
+  withoutAlarm,
+  type TimerChange,
+} from '@/lib/timers/timer';
+
+const MAIN_ACTIONS = {
+  idle: { label: 'Start', fill: 'solid', change: resumed },
+  running: { label: 'Pause', fill: 'soft', change: paused },
+  paused: { label: 'Resume', fill: 'solid', change: resumed },
+  done: { label: 'Restart', fill: 'solid', change: restarted },
+} as const;
+
+export function TimerButtons({ timer }: { timer: Timer }): ReactNode {
+  const { tw } = useLook();
+  const { timers } = useRecords();
+  const toaster = useToaster();
+  const { change, ...main } = MAIN_ACTIONS[timer.state];
+  const does = (step: TimerChange): { accessibilityHint: string; onPress: () => void } => ({
+    accessibilityHint: timer.label,
+    onPress: () => changeTimer(timers, timer.id, step),
+  });
+
+  function remove(): void {
+    void timers.update((all) => all.filter(({ id }) => id !== timer.id));
+    toaster.say('Timer deleted', {
+      label: 'Undo',
+      run: () => void timers.update((all) => [withoutAlarm(timer), ...all]),
+    });
+  }
+
+  return (
+    <View style={tw('flex-row flex-wrap gap-2')}>
+      <Button size="small" style={tw('min-w-22 grow')} {...main} {...does(change)} />
+      <Button size="small" style={tw('grow')} label="+1 min" fill="outline" {...does(withExtraMinute)} />
+      {timer.state !== 'done' && <IconButton round label="Restart" icon="refresh" {...does(restarted)} />}
+      <IconButton
+        round
+        label="Delete"
+        icon="trash-outline"
+        accessibilityHint={timer.label}
+        onPress={remove}
+      />
+    </View>
+  );
+}
