@@ -1,2 +1,14 @@
-export const Body = (): null => null;
-export const guide = { steps: [], trust: '' };
+import type { Guide } from '@/components/tool/GuideSheet';
+
+export { Maths as Body } from './Maths';
+
+export const guide: Guide = {
+  steps: [
+    'Slide the top row to choose a calculator. The diagram shows what to measure.',
+    'Type sizes as you would write them, such as 30 cm, 1 1/2 or 5′ 3″.',
+    'Once the notebook holds a length, Saved puts it in any length field.',
+    'Tap the answer to copy it. Save keeps the sizes and the working too.',
+  ],
+  trust:
+    'An answer is as good as your measurements. Only what is shown is rounded: lengths to a millimetre or finer, or to 1/16 in. Try a mitre on an offcut first.',
+};

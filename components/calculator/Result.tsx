@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Readout } from '@/components/tool/Readout';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useLook } from '@/context/look';
+import type { Mode } from '@/lib/calculators/calculator';
+import type { Outcome } from '@/lib/calculators/work';
+import { clamp } from '@/lib/clamp';
+
+import { Sketch } from './Sketch';
+
+/** The width of a bold digit, as a share of the font size. */
+const DIGIT_WIDTH = 0.62;
+
+/** The answer beside its diagram. It sits above the fields, where the keyboard cannot hide it. */
+export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): ReactNode {
+  const { tw } = useLook();
+  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const [room, setRoom] = useState(140);
+  const solution = outcome.kind ? null : outcome;
+  const answer = solution?.answer.text ?? null;
+  const fontSize = Math.floor(clamp(room / ((answer?.length ?? 1) * DIGIT_WIDTH), 22, 42));
+  return (
+    <GradientCard eyebrow={mode.finds}>
+      <View style={tw('gap-2', !isStacked && 'flex-row')}>
+        <View
+          style={tw(!isStacked && '-mt-1 flex-1')}
+          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        >
+          <Readout value={answer}>
+            <Text kind="value" tone="white" style={{ fontSize, lineHeight: Math.round(fontSize * 1.15) }}>
+              {answer ?? '–'}
+            </Text>
+          </Readout>
+          {solution?.caption !== undefined && (
+            <Text kind="small" tone="white">
+              {solution.caption}
+            </Text>
+          )}
+        </View>
+        <View style={tw(!isStacked && '-mr-1 -mt-6')}>
+          <Sketch diagram={mode.diagram} />
+        </View>
+      </View>
+      {/* Room for two lines, so that the fields stand still while they are typed in. */}
+      <View style={tw('-mb-2 min-h-12 flex-row items-center gap-2 border-t border-white/20 pt-2')}>
+        {outcome.kind === 'problem' && <Icon name="alert-circle" tone="white" />}
+        <Text
+          testID="working"
+          kind="small"
+          tone="white"
+          aria-live={outcome.kind === 'problem' ? 'polite' : 'off'}
+          style={tw('flex-1')}
+        >
+          {outcome.kind ? outcome.message : outcome.working}
+          {outcome.kind === 'waiting' && ', or try an example'}
+        </Text>
+      </View>
+    </GradientCard>
+  );
+}
