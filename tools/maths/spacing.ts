@@ -41,7 +41,7 @@ function spread(
     answer,
     caption: `with ${countOf(count, 'item')}`,
     working: `${shared} ÷ ${countOf(gaps, 'gap')} = ${answer.text}`,
-    stats: { Items: String(count), 'Centre to centre': print.length(gap + item).text },
+    stats: { 'Centre to centre': print.length(gap + item).text },
     // Each is measured from the start, so that rounding never builds up along the row.
     marks: Array.from({ length: count }, (_, index) => print.length(first + index * (gap + item)).text),
   };

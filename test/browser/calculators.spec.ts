@@ -1,0 +1,58 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { expect, test } from './harness';
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const save = (page) => page.getByRole('button', { name: /^Save\b/ }).click();
+
+async function fill(page, values) {
+  for (const [name, text] of Object.entries(values)) await field(page, name).fill(text);
+}
+
+test('a room becomes tins of paint, saved with its sizes', async ({ page, phone }) => {
+  await phone.open('/tools/materials');
+  await fill(page, { Length: '4', Width: '300 cm', Doors: '30', Windows: '1' });
+  await expect(page.getByTestId('working')).toContainText('leave nothing of the wall');
+  await fill(page, { Doors: '1' });
+  await expect(page.getByTestId('readout')).toHaveText('3 tins');
+  await expect(page.getByTestId('working')).toHaveText('(33.6 m² − 3 m²) × 2 coats ÷ 12 m²/L = 5.1 L');
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  await button(page, 'Living room').click();
+  await expect(field(page, 'Width')).toHaveValue('4.2');
+  await button(page, 'Undo').click();
+  await expect(field(page, 'Width')).toHaveValue('300 cm');
+
+  await save(page);
+  await button(page, 'Add note').click();
+  await expect(page.getByText('Paint: 3 tins of 2.5 L')).toBeVisible();
+  await expect(page.getByText('2.4 m', { exact: true })).toBeVisible();
+});
+
+test('a saved length fills a field of another calculator', async ({ page, phone }) => {
+  await phone.open('/tools/maths?calculator=pythagoras');
+  await fill(page, { 'Side A': '3', 'Side B': '4' });
+  await expect(button(page, 'Saved lengths')).toHaveCount(0);
+  await save(page);
+
+  await page.getByRole('radio', { name: 'Even spacing' }).click();
+  await fill(page, { Items: '4' });
+  await button(page, 'Saved lengths').click();
+  await page.getByRole('dialog').getByRole('button', { name: '5 m' }).click();
+  await expect(page.getByTestId('readout')).toHaveText('1000 mm');
+
+  await phone.open('/tools/maths');
+  await expect(field(page, 'Span')).toHaveValue('5 m');
+});
+
+test.describe('where the decimal mark is a comma', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a link opens the mitre helper filled in', async ({ page, phone }) => {
+    await phone.open('/tools/maths?calculator=mitre&angle=92.500');
+    await expect(page.getByTestId('readout')).toHaveText('43,75°');
+    await fill(page, { 'Corner angle': '135' });
+    await expect(page.getByTestId('readout')).toHaveText('22,5°');
+  });
+});
