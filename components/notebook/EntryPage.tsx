@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Page, PageBody } from '@/components/ui/Page';
@@ -14,6 +15,7 @@ import { formatDay } from '@/lib/dates';
 import { NOTE_LIMIT, type NotebookEntry } from '@/lib/records/entry';
 
 import { ConfirmDelete } from './ConfirmDelete';
+import { EntryPicture } from './EntryPicture';
 
 export function EntryPage({
   entry,
@@ -40,6 +42,14 @@ export function EntryPage({
               {entry.headline}
             </Text>
           </GradientCard>
+          {entry.text !== null && entry.text !== entry.headline && (
+            <Card>
+              <Text tone="ink" selectable>
+                {entry.text}
+              </Text>
+            </Card>
+          )}
+          <EntryPicture entry={entry} />
           <Field
             label="Note"
             multiline

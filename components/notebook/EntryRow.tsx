@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { Thumbnail } from '@/components/picture/Thumbnail';
 import { Icon } from '@/components/ui/Icon';
 import { IconChip } from '@/components/ui/IconChip';
 import { Tappable } from '@/components/ui/Tappable';
@@ -49,9 +50,11 @@ export function EntryRow({ entry }: { entry: NotebookEntry }): ReactNode {
             // A mouse ends its swipe with a click.
             onPress={() => shift.get() === 0 && router.navigate(`/notebook/${entry.id}`)}
           >
-            <Tinted hue={tool.hue}>
-              <IconChip icon={tool.icon} />
-            </Tinted>
+            <Thumbnail path={entry.imageUri}>
+              <Tinted hue={tool.hue}>
+                <IconChip icon={tool.icon} />
+              </Tinted>
+            </Thumbnail>
             <View style={tw('flex-1')}>
               <Text kind="heading" numberOfLines={2}>
                 {entry.headline}
