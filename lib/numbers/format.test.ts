@@ -21,6 +21,14 @@ test.each([
 });
 
 test.each([
+  [1611.3125, '1611.313'],
+  [161.13125, '161.1313'],
+  [-1.6113125, '-1.611313'],
+])('the half in %d rounds away from zero at any scale', (value, text) => {
+  expect(formatNumber(value, '.', 7)).toBe(text);
+});
+
+test.each([
   [2500 / 25.4, '8 ft 2 7/16 in'],
   [107.99, '9 ft 0 in'],
   [0.5, '1/2 in'],

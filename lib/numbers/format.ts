@@ -11,11 +11,15 @@ export function formatRounded(value: number, decimals: number, mark: DecimalMark
   return String(Number(value.toFixed(decimals))).replace('.', mark);
 }
 
+/** A float can fall just short of a half, which would round 161.13125 down while 1611.3125 goes up. */
+const PAST_FLOAT_NOISE = 1 + 8 * Number.EPSILON;
+
 /** To ten significant digits unless told otherwise, though no digit before the decimal mark is dropped. */
 export function formatNumber(value: number, mark: DecimalMark, digits: number = 10): string {
   const size = Math.abs(value);
   const isHuge = size >= 1e15;
-  const rounded = Number(size >= 10 ** digits && !isHuge ? value.toFixed(0) : value.toPrecision(digits));
+  const isLong = size >= 10 ** digits && !isHuge;
+  const rounded = Number(isLong ? value.toFixed(0) : (value * PAST_FLOAT_NOISE).toPrecision(digits));
   // Below a millionth, String turns to e-notation by itself.
   return (isHuge ? rounded.toExponential().replace('+', '') : String(rounded)).replace('.', mark);
 }
