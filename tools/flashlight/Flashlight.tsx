@@ -19,7 +19,7 @@ import { MODES, useFlashlight } from './useFlashlight';
 
 const MODE_OPTIONS = MODES.map((mode) => ({ value: mode, label: mode }));
 const WHY_CAMERA = 'On this phone the torch is part of the camera. No picture is taken.';
-const SMALLEST_SCENE = 140;
+const SMALLEST_SCENE = 120;
 
 export function Flashlight(): ReactNode {
   const { tw } = useLook();

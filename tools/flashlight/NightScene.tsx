@@ -3,11 +3,17 @@ import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Size } from '@/components/ui/Stage';
+import type { TextKind } from '@/constants/typography';
 import { useLook } from '@/context/look';
 
 import { Beam } from './Beam';
 import { Status } from './Status';
 import type { FlashlightControl } from './useFlashlight';
+
+function statusKindFor(sceneHeight: number): TextKind {
+  if (sceneHeight >= 280) return 'display';
+  return sceneHeight >= 180 ? 'value' : 'figure';
+}
 
 /** The picture is a second switch, for a thumb that misses the button. Screen readers need only the one. */
 export function NightScene({ control, ...size }: Size & { control: FlashlightControl }): ReactNode {
@@ -19,7 +25,7 @@ export function NightScene({ control, ...size }: Size & { control: FlashlightCon
       <Beam width={size.width} height={size.height} strength={shines ? level.value / level.max : 0} />
       <View style={tw('absolute inset-0 rounded-3xl border border-outline')}>
         <View style={tw('h-[46%] items-center justify-center pt-2')}>
-          <Status control={control} roomy={size.height >= 280} />
+          <Status control={control} kind={statusKindFor(size.height)} />
         </View>
       </View>
     </Pressable>

@@ -16,7 +16,7 @@ export function PowerButton({ isOn, onPress }: { isOn: boolean; onPress: () => v
   const { tw, colours, hue } = useLook();
   const { deep, bright } = HUES[hue];
   const id = useId();
-  const size = clamp(Math.round(useWindowDimensions().height * 0.22), 128, 184);
+  const size = clamp(Math.round(useWindowDimensions().height * 0.2), 128, 184);
   const [faceTop, faceBottom] = isOn ? [TORCH_COLOURS.filament, bright] : [colours.card, colours.page];
   return (
     <Tappable label={isOn ? 'Turn off' : 'Turn on'} onPress={onPress} style={tw('rounded-full')}>

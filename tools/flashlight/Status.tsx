@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
+import type { TextKind } from '@/constants/typography';
 import { useLook } from '@/context/look';
 
 import type { Letter } from './morse';
@@ -23,7 +24,7 @@ function Signs({ letters }: { letters: Letter[] }): ReactNode {
 }
 
 /** What the torch is doing, in words. It follows a message letter by letter, never flash by flash. */
-export function Status({ control, roomy }: { control: FlashlightControl; roomy: boolean }): ReactNode {
+export function Status({ control, kind }: { control: FlashlightControl; kind: TextKind }): ReactNode {
   const { tw } = useLook();
   const { lamp, isOn, message } = control;
   const mode = control.mode.value;
@@ -33,7 +34,7 @@ export function Status({ control, roomy }: { control: FlashlightControl; roomy: 
   const doing = isReady ? WHILE_ON[mode] : 'Starting';
   return (
     <>
-      <Text testID="readout" aria-live="polite" kind={roomy ? 'display' : 'value'} tone="white">
+      <Text testID="readout" aria-live="polite" kind={kind} tone="white">
         {isOn ? doing : 'Off'}
       </Text>
       <View style={tw('min-h-6 flex-row items-center gap-3')}>
