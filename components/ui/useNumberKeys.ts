@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { useLatest } from '@/hooks/useLatest';
 
@@ -13,6 +14,7 @@ type NumberKeys = { keys: Partial<InputProps>; hasFocus: boolean };
 /** `keys` are the props that give an input the numeric keypad, and the bar of extra keys above it. */
 export function useNumberKeys(text: string, onChangeText: (text: string) => void): NumberKeys {
   const keyTarget = useKeyTarget();
+  const input = useRef<TextInput & { selectionStart?: number; selectionEnd?: number }>(null);
   const selection = useRef({ start: Infinity, end: Infinity });
   // The caret is placed only just after a key of the bar. Holding it any longer would fight the keyboard.
   const [placed, setPlaced] = useState<{ text: string; caret: InputProps['selection'] } | null>(null);
@@ -20,8 +22,9 @@ export function useNumberKeys(text: string, onChangeText: (text: string) => void
   const [hasFocus, setHasFocus] = useState(false);
 
   const type = useLatest((characters: string) => {
-    const before = text.slice(0, selection.current.start) + characters;
-    const typed = before + text.slice(selection.current.end);
+    // A browser sends no event when it selects the text on focus, but its input can be asked.
+    const before = text.slice(0, input.current?.selectionStart ?? selection.current.start) + characters;
+    const typed = before + text.slice(input.current?.selectionEnd ?? selection.current.end);
     selection.current = { start: before.length, end: before.length };
     setPlaced({ text: typed, caret: selection.current });
     onChangeText(typed);
@@ -39,6 +42,7 @@ export function useNumberKeys(text: string, onChangeText: (text: string) => void
   }, [hasFocus, keyTarget, type]);
 
   const keys: Partial<InputProps> = {
+    ref: input,
     selection: placed?.text === text ? placed.caret : undefined,
     inputMode: hasLetters ? 'text' : 'decimal',
     // iOS redraws an open keyboard in its new mode only for an input that has one of these.

@@ -42,6 +42,7 @@ export function PairCard({ request, onType, onSwap, onPick }: Props): ReactNode 
   const { amount, result, inParts } = outcomeOf(request, mark);
   const { name, symbol, category } = unitById(to);
   const number = result === null ? null : formatNumber(result, mark);
+  const prompt = amount.kind === 'empty' ? 'Enter an amount above' : 'Check the amount above';
   useSaveButton(() => readingOf(request, mark));
 
   return (
@@ -75,7 +76,7 @@ export function PairCard({ request, onType, onSwap, onPick }: Props): ReactNode 
           </Readout>
           <View style={tw('-mb-1 flex-row items-center gap-2')}>
             <Text kind={inParts ? 'heading' : 'small'} tone="white" tabular style={tw('flex-1')}>
-              {inParts ?? (number ? 'Tap the result to copy it' : 'Enter an amount above')}
+              {inParts ?? (number ? 'Tap the result to copy it' : prompt)}
             </Text>
             <UnitButton side="to" unit={to} onPick={onPick} />
           </View>
