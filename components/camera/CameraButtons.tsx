@@ -11,30 +11,37 @@ import { useLook } from '@/context/look';
 
 import type { Camera } from './useCamera';
 
-type SwitchProps = { isOn: boolean; onChange: (isOn: boolean) => void };
+type SwitchProps = { isOn: boolean; disabled?: boolean; onChange: (isOn: boolean) => void };
 
-/** A square switch that stands beside the main action, under the same thumb. */
-export function SideSwitch({
-  label,
-  icon,
-  isOn,
-  onChange,
-}: SwitchProps & { label: string; icon: IconName }): ReactNode {
+type SideProps = Omit<ButtonProps, 'size' | 'style'> & { icon: IconName };
+
+/** A square button that stands beside the main action, under the same thumb. */
+export function SideButton({ icon, fill = 'outline', ...rest }: SideProps): ReactNode {
   const { tw } = useLook();
-  const { box, tone } = FILLS[isOn ? 'solid' : 'outline'];
+  const { box, tone } = FILLS[fill];
   return (
-    <Tappable
-      role="switch"
-      aria-checked={isOn}
-      label={label}
-      onPress={() => onChange(!isOn)}
-      style={tw('min-w-16 items-center justify-center gap-0.5 rounded-3xl px-2.5', box)}
-    >
+    <Tappable style={tw('min-w-16 items-center justify-center gap-0.5 rounded-3xl px-2.5', box)} {...rest}>
       <Icon name={icon} size={22} tone={tone} />
       <Text kind="badge" tone={tone} maxFontSizeMultiplier={1.5}>
-        {label}
+        {rest.label}
       </Text>
     </Tappable>
+  );
+}
+
+export function SideSwitch({
+  isOn,
+  onChange,
+  ...rest
+}: SwitchProps & Pick<SideProps, 'label' | 'icon'>): ReactNode {
+  return (
+    <SideButton
+      role="switch"
+      aria-checked={isOn}
+      fill={isOn ? 'solid' : 'outline'}
+      onPress={() => onChange(!isOn)}
+      {...rest}
+    />
   );
 }
 

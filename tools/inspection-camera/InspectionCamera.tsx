@@ -4,13 +4,11 @@ import * as v from 'valibot';
 import { ShutterRow, SideSwitch, TorchSwitch } from '@/components/camera/CameraButtons';
 import { CameraSlider } from '@/components/camera/CameraSliders';
 import { Hint } from '@/components/camera/Hint';
-import { PinchToZoom } from '@/components/camera/PinchToZoom';
 import { useCamera } from '@/components/camera/useCamera';
 import { useMagnification } from '@/components/camera/useMagnification';
 import { useTorchSwitch } from '@/components/camera/useTorchSwitch';
 import { Viewfinder } from '@/components/camera/Viewfinder';
-import { tappedZoom } from '@/components/camera/zoom';
-import { ZoomButtons } from '@/components/picture/OverlayButtons';
+import { ZoomOverlay } from '@/components/camera/ZoomOverlay';
 import { Button } from '@/components/ui/Button';
 import { PageBody } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
@@ -54,11 +52,10 @@ export function InspectionCamera(): ReactNode {
           <Hint>Not saved. Make room, then try again</Hint>
         ) : (
           <>
-            <PinchToZoom camera={camera} zoom={zoom} onZoom={setZoom} />
             {hasGrid && <Grid />}
+            <ZoomOverlay camera={camera} zoom={zoom} onZoom={setZoom} />
             {shutter.secondsLeft !== null && <SecondsLeft>{shutter.secondsLeft}</SecondsLeft>}
             <LastSnapshot />
-            <ZoomButtons zoom={zoom} text={magnification} onStep={(way) => setZoom(tappedZoom(zoom, way))} />
           </>
         )}
       </Viewfinder>

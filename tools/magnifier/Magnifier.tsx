@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import * as v from 'valibot';
 
 import { FreezeRow, TorchSwitch } from '@/components/camera/CameraButtons';
 import { ZoomSlider } from '@/components/camera/CameraSliders';
@@ -15,17 +14,14 @@ import { Button } from '@/components/ui/Button';
 import { PageBody } from '@/components/ui/Page';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
-import { useChoices } from '@/hooks/useChoices';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import { useSaveReading } from '@/hooks/useSaveReading';
 import type { Picture } from '@/lib/device/pictures';
 import { offerPicture } from '@/lib/pictures/handover';
-import { defineChoices } from '@/lib/records/choices';
 import { detailsFrom, type Reading } from '@/lib/records/entry';
-import { between } from '@/lib/records/fields';
 
 // It starts zoomed in, or people move closer than the lens can focus.
-const CHOICES = defineChoices('magnifier', v.object({ zoom: between(0, 1) }), { zoom: 1 / 3 });
+const STARTING_ZOOM = 1 / 3;
 
 export function Magnifier(): ReactNode {
   const { tw } = useLook();
@@ -33,9 +29,9 @@ export function Magnifier(): ReactNode {
   const camera = useCamera();
   const save = useSaveReading('magnifier');
   const [torch, setTorch] = useTorchSwitch();
-  const [{ zoom }, choose] = useChoices(CHOICES);
+  const [zoom, onZoom] = useState(STARTING_ZOOM);
   const magnification = useMagnification(camera, zoom);
-  const zooming = { camera, zoom, onZoom: (next: number) => choose({ zoom: next }) };
+  const zooming = { camera, zoom, onZoom };
   const { frozen } = camera;
 
   const readingOf = ({ uri }: Picture): Reading => ({
