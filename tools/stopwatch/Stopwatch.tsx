@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { COLUMN } from '@/components/ui/Page';
-import { Placard } from '@/components/ui/Placard';
+import { Stage } from '@/components/ui/Stage';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
@@ -19,6 +19,8 @@ import { readingOf } from './laps';
 import { LapTable } from './LapTable';
 import { lapped, paused, started, type StopwatchChange } from './timing';
 
+const SMALLEST_DIAL = 250;
+const LARGEST_DIAL = 420;
 const MAIN_ACTIONS = {
   idle: { label: 'Start', icon: 'play' },
   running: { label: 'Pause', icon: 'pause' },
@@ -51,12 +53,12 @@ export function Stopwatch(): ReactNode {
   const pill = { size: 'big', style: tw('flex-1 rounded-full px-3') } as const;
   return (
     <View style={tw(COLUMN, 'flex-1 gap-3 p-4')}>
-      <Face key={watch.state} watch={watch} />
-      {watch.laps.length > 0 ? (
-        <LapTable lengths={watch.laps} />
-      ) : (
-        <Placard icon="flag-outline" title="No laps yet" hint="While it runs, tap Lap to mark each one." />
-      )}
+      <Stage minHeight={SMALLEST_DIAL}>
+        {({ width, height }) => (
+          <Face key={watch.state} watch={watch} size={Math.min(width, height, LARGEST_DIAL)} />
+        )}
+      </Stage>
+      {watch.laps.length > 0 && <LapTable lengths={watch.laps} />}
       <View style={tw('flex-row gap-3')}>
         {watch.state === 'paused' ? (
           <Button {...pill} fill="outline" label="Reset" icon="refresh" onPress={reset} />
