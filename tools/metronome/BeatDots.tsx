@@ -8,7 +8,7 @@ import type { Watchable } from '@/lib/watchable';
 
 import { stressOf, type Metre } from './metre';
 
-const DIAMETERS = { strong: 34, medium: 28, weak: 22 };
+const DIAMETERS = { strong: 40, medium: 33, weak: 26 };
 /** More dots than this shrink to stay on one line. */
 const MOST_AT_FULL_SIZE = 7;
 
@@ -21,7 +21,7 @@ function Dot({ beat, size, sounding }: Sounding & { beat: number; size: number }
     <View
       testID={isLit ? `beat-${beat + 1}` : undefined}
       style={[
-        tw('rounded-full border-2', isLit ? 'border-accent bg-accent' : 'border-accent/35 bg-accent/8'),
+        tw('rounded-full border-2', isLit ? 'border-accent bg-accent' : 'border-accent/60 bg-accent/8'),
         { width: size, height: size },
       ]}
     />

@@ -38,7 +38,7 @@ export function Metronome(): ReactNode {
 
   return (
     <PageBody>
-      <Card style={tw('grow justify-around gap-2 rounded-3xl')}>
+      <Card style={tw('grow justify-around gap-3 rounded-3xl')}>
         <View style={tw('flex-row items-center justify-between')}>
           <Button {...stepper} label="−5" disabled={bpm === SLOWEST_BPM} onPress={() => setTempo(bpm - 5)} />
           <View>
