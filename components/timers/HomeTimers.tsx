@@ -12,7 +12,7 @@ import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
 import { useClock } from '@/hooks/useClock';
 import type { Timer } from '@/lib/records/time';
-import { endOf, isRunning } from '@/lib/timers/timer';
+import { endOf, hasJustEnded, isRunning } from '@/lib/timers/timer';
 import { countOf } from '@/lib/words';
 
 import { ProgressRing } from './ProgressRing';
@@ -20,7 +20,6 @@ import { openTimers } from './route';
 import { useCountdown } from './useCountdown';
 
 const MOST_ROWS = 3;
-const DONE_SHOWS_FOR_MS = 10 * 60_000;
 
 function TimerRow({ timer }: { timer: Timer }): ReactNode {
   const { tw } = useLook();
@@ -50,7 +49,7 @@ function TimerRows({ all }: { all: Timer[] }): ReactNode {
   const now = useStore(useClock(null));
   const shown = [
     ...all.filter(isRunning).sort((a, b) => endOf(a) - endOf(b)),
-    ...all.filter((timer) => timer.state === 'done' && now - endOf(timer) < DONE_SHOWS_FOR_MS),
+    ...all.filter((timer) => !isRunning(timer) && hasJustEnded(timer, now)),
   ];
   if (shown.length === 0) return null;
   return (

@@ -5,6 +5,7 @@ import type { Timer } from '@/lib/records/time';
 import { formatDuration } from './digits';
 
 export const LONGEST_SEC = 100 * 3600 - 1;
+const JUST_ENDED_MS = 10 * 60_000;
 
 export type TimerChange = (timer: Timer, now: number) => Timer;
 
@@ -17,6 +18,9 @@ export const isDue = (timer: Timer, now: number): boolean => isRunning(timer) &&
 
 export const stateAt = (timer: Timer, now: number): Timer['state'] =>
   isDue(timer, now) ? 'done' : timer.state;
+
+export const hasJustEnded = (timer: Timer, now: number): boolean =>
+  stateAt(timer, now) === 'done' && now - endOf(timer) < JUST_ENDED_MS;
 
 export const remainingMs = (timer: Timer, now: number): number =>
   Math.max(0, isRunning(timer) ? endOf(timer) - now : Math.round(timer.remainingSec * 1000));

@@ -8,7 +8,7 @@ import type { Watchable } from '@/lib/watchable';
 
 import { createAlarmKeeper } from './alarms';
 import { createBell } from './bell';
-import { changeTimer, endOf, finished, isDue, isRunning, withoutAlarm } from './timer';
+import { changeTimer, endOf, finished, hasJustEnded, isDue, isRunning, withoutAlarm } from './timer';
 
 /** A timeout does not follow a change of the phone's clock, so none waits longer than this. */
 const LONGEST_WAIT_MS = 1000;
@@ -52,7 +52,8 @@ export function createTimerWatcher(device: Device, timers: Cell<Timer[]>): Timer
     if (ids.length === 0) return;
     for (const id of ids) changeTimer(timers, id, withoutAlarm);
     setRinging([...status.getState().ringingIds, ...ids]);
-    if (isWatching) bell.ring();
+    // One that ended long ago is shown in silence, so that opening the app startles nobody.
+    if (isWatching && ended.some((timer) => hasJustEnded(timer, Date.now()))) bell.ring();
   }
 
   function finishDue(): Timer[] {

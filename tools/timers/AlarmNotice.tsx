@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PERMISSION_TEXT } from '@/constants/hardware';
 import { useRecords } from '@/context/records';
 import { useTimerWatcher } from '@/context/timers';
+import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { usePermission } from '@/hooks/usePermission';
 import { isRunning } from '@/lib/timers/timer';
 
@@ -14,6 +15,8 @@ export function AlarmNotice(): ReactNode {
   const { state, ask, openSettings } = usePermission('notifications', 'ask-later');
   const isAnyRunning = useStore(useRecords().timers, (all) => all.some(isRunning));
   const hasFailed = useStore(watcher, ({ hasAlarmFailed }) => hasAlarmFailed);
+  // With no notification, a screen that locked itself would silence the timer.
+  useKeepAwake(isAnyRunning && (state === 'denied' || hasFailed));
 
   const shouldAsk = isAnyRunning && state === 'unasked';
   useEffect(() => {

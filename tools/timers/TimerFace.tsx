@@ -11,8 +11,8 @@ import type { Timer } from '@/lib/records/time';
 import { TimerLabel } from './TimerLabel';
 
 const LARGEST_RING = 340;
-/** How much of a ring's width each character of the largest digits needs. */
-const ROOM_PER_DIGIT = 41;
+/** The font size as a share of the ring, times the number of characters. */
+const DIGITS_SPAN = 1.2;
 
 /** For a timer that has the screen to itself. */
 export function LargeFace({ timer }: { timer: Timer }): ReactNode {
@@ -23,13 +23,19 @@ export function LargeFace({ timer }: { timer: Timer }): ReactNode {
       <View style={tw('items-center')}>
         <TimerLabel timer={timer} />
       </View>
-      <Stage minHeight={200}>
+      <Stage>
         {({ width, height }) => {
           const size = Math.min(width - 16, height, LARGEST_RING);
-          const kind = countdown.digits.length * ROOM_PER_DIGIT < size ? 'display' : 'value';
+          const fontSize = Math.floor((size * DIGITS_SPAN) / countdown.digits.length);
           return (
             <ProgressRing size={size} countdown={countdown}>
-              <Text testID="readout" role="timer" kind={kind} tabular maxFontSizeMultiplier={1}>
+              <Text
+                testID="readout"
+                role="timer"
+                kind="giant"
+                tabular
+                style={{ fontSize, lineHeight: fontSize + 8 }}
+              >
                 {countdown.digits}
               </Text>
               <Text kind="small" centred maxFontSizeMultiplier={1.4} style={tw('px-8')}>

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -10,15 +10,13 @@ import { SectionLabel } from '@/components/ui/Text';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
-import { formatDuration } from '@/lib/timers/digits';
 import { newTimer, restarted, withTimer } from '@/lib/timers/timer';
 
 import { AlarmNotice } from './AlarmNotice';
+import { Presets } from './Presets';
 import { TimerButtons } from './TimerButtons';
 import { TimerEntry } from './TimerEntry';
 import { LargeFace, SmallFace } from './TimerFace';
-
-const PRESET_MINUTES = [1, 2, 3, 5, 10, 15, 30, 60];
 
 export function Timers(): ReactNode {
   const { tw } = useLook();
@@ -26,49 +24,55 @@ export function Timers(): ReactNode {
   const { timers } = useRecords();
   const all = useStore(timers);
   const [showsKeypad, setShowsKeypad] = useState(false);
-  const start = (seconds: number, label?: string): void =>
+  const list = useRef<ScrollView>(null);
+
+  function start(seconds: number, label?: string): void {
     void timers.update((others) =>
       withTimer(others, restarted(newTimer(newId(), seconds, label), Date.now())),
     );
+    list.current?.scrollTo({ y: 0 });
+  }
 
+  if (all.length === 0) {
+    return (
+      <PageBody contentContainerStyle={tw('gap-2')}>
+        <SectionLabel>Start in one tap</SectionLabel>
+        <View style={tw('flex-row flex-wrap gap-2')}>
+          <Presets style={tw('w-[22%] grow px-1')} onStart={start} />
+        </View>
+        <TimerEntry onStart={start} />
+      </PageBody>
+    );
+  }
+
+  const isAlone = all.length === 1;
   return (
     <>
-      <PageBody>
-        <View style={tw('gap-2')}>
-          <SectionLabel>Start in one tap</SectionLabel>
-          <View style={tw('flex-row flex-wrap gap-2')}>
-            {PRESET_MINUTES.map((minutes) => (
-              <Button
-                key={minutes}
-                label={formatDuration(minutes * 60)}
-                fill="soft"
-                size="small"
-                style={tw('min-w-[22%] grow px-1')}
-                onPress={() => start(minutes * 60)}
-              />
-            ))}
-          </View>
-        </View>
+      <ScrollView
+        ref={list}
+        alwaysBounceVertical={false}
+        contentContainerStyle={tw(COLUMN, 'grow gap-3 p-4')}
+      >
         <AlarmNotice />
-        {all.length === 0 && <TimerEntry onStart={start} />}
         {all.map((timer, index) => (
-          <Card key={timer.id} testID="timer" style={tw('rounded-3xl', all.length === 1 && 'grow')}>
-            {all.length === 1 ? (
-              <LargeFace timer={timer} />
-            ) : (
-              <SmallFace timer={timer} isFirst={index === 0} />
-            )}
+          <Card key={timer.id} testID="timer" style={tw('rounded-3xl', isAlone && 'grow')}>
+            {isAlone ? <LargeFace timer={timer} /> : <SmallFace timer={timer} isFirst={index === 0} />}
             <TimerButtons timer={timer} />
           </Card>
         ))}
-      </PageBody>
-      {all.length > 0 && (
-        <View style={tw('border-t border-outline')}>
-          <View style={tw(COLUMN, 'px-4 py-3')}>
-            <Button label="New timer" icon="keypad" onPress={() => setShowsKeypad(true)} />
-          </View>
+      </ScrollView>
+      <View style={tw('border-t border-outline')}>
+        <View style={tw(COLUMN, 'flex-row items-center gap-2 py-3 pl-4')}>
+          <Button label="New timer" icon="keypad" size="small" onPress={() => setShowsKeypad(true)} />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={tw('gap-2 pr-4')}
+          >
+            <Presets style={tw('min-w-21')} onStart={start} />
+          </ScrollView>
         </View>
-      )}
+      </View>
       {showsKeypad && (
         <Sheet title="New timer" onClose={() => setShowsKeypad(false)}>
           {(close) => <TimerEntry onStart={(seconds, label) => close(() => start(seconds, label))} />}
