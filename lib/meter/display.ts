@@ -1,0 +1,55 @@
+import type { DecimalMark } from '@/lib/device/system';
+import { formatFixed, formatNumber } from '@/lib/numbers/format';
+import type { Detail, Reading } from '@/lib/records/entry';
+import { roundTo } from '@/lib/rounding';
+
+import type { Log } from './log';
+import type { Scale } from './scale';
+
+/** How a meter shows its log. Calibration and units apply here, so changing them never mixes up the statistics. */
+export type Display = {
+  unit: string;
+  scale: Scale;
+  /** From a logged value to one in `unit`. */
+  convert: (logged: number) => number;
+  decimalsAt: (value: number) => number;
+};
+
+/** Rounded as it is printed, so that words and saved values agree with the figure. */
+export function shownValue({ convert, decimalsAt }: Display, logged: number): number {
+  const value = convert(logged);
+  return roundTo(value, decimalsAt(value));
+}
+
+export function formatFigure(display: Display, logged: number, mark: DecimalMark): string {
+  const value = shownValue(display, logged);
+  return formatFixed(value, display.decimalsAt(value), mark);
+}
+
+export const formatLevel = (display: Display, logged: number | null, mark: DecimalMark): string =>
+  logged === null ? '–' : `${formatFigure(display, logged, mark)} ${display.unit}`;
+
+export const formatMark = (value: number, mark: DecimalMark): string =>
+  value >= 1000 ? `${value / 1000}k` : formatNumber(value, mark);
+
+export const statisticsOf = (log: Log, display: Display, mark: DecimalMark): Detail[] => [
+  { label: 'Minimum', value: formatLevel(display, log.minimum, mark) },
+  { label: 'Average', value: formatLevel(display, log.average, mark) },
+  { label: 'Maximum', value: formatLevel(display, log.maximum, mark) },
+];
+
+function formatSpan(seconds: number): string {
+  const whole = Math.max(1, Math.round(seconds));
+  return whole < 60 ? `${whole} s` : `${Math.floor(whole / 60)} min ${whole % 60} s`;
+}
+
+export function readingOf(log: Log, display: Display, mark: DecimalMark, details: Detail[]): Reading | null {
+  if (log.latest === null) return null;
+  const span = { label: 'Measured for', value: formatSpan(log.seconds) };
+  return {
+    headline: formatLevel(display, log.latest, mark),
+    value: shownValue(display, log.latest),
+    unit: display.unit,
+    details: [...statisticsOf(log, display, mark), span, ...details],
+  };
+}
