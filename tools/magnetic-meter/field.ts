@@ -1,0 +1,58 @@
+import type { MotionSample } from '@/lib/device/sensors';
+import type { DecimalMark } from '@/lib/device/system';
+import { formatLevel, type Display } from '@/lib/meter/display';
+import type { Bands } from '@/lib/meter/scale';
+import type { Detail } from '@/lib/records/entry';
+import { smooth } from '@/lib/smoothing';
+import { magnitude, type Vector } from '@/lib/vector';
+
+/** Above the wander of a phone's magnetometer. */
+const NOTICEABLE_UT = 2;
+/** Longer than this between samples is a pause, not a reading that lasted. */
+const LONGEST_GAP_SECONDS = 1;
+
+const microteslas = (marks: number[]): Display => ({
+  unit: 'µT',
+  scale: { marks, isLogarithmic: true },
+  convert: (logged) => logged,
+  decimalsAt: (value) => (Math.abs(value) < 1000 ? 1 : 0),
+});
+
+export const FIELD = microteslas([0, 25, 50, 100, 250, 500, 1000]);
+export const CHANGE = microteslas([0, 2, 5, 10, 25, 50, 100]);
+
+export const FIELD_WORDS: Bands = [
+  [0, 'Weaker than the Earth’s field'],
+  [25, 'Like the Earth’s own field'],
+  [65.1, 'Steel or a magnet is near'],
+  [300, 'A magnet is very near'],
+];
+
+export const CHANGE_WORDS: Bands = [
+  [0, 'No change here'],
+  [NOTICEABLE_UT, 'A slight pull'],
+  [6, 'A screw or nail may be near'],
+  [20, 'Steel is very near'],
+];
+
+/** One smoothing step. Null for the zeros that a phone sends while it is calibrating its sensor. */
+export function followField(
+  previous: MotionSample | null,
+  sample: MotionSample,
+): { field: MotionSample; lasted: number } | null {
+  if (magnitude(sample) === 0) return null;
+  const gap = sample.t - (previous?.t ?? sample.t);
+  return { field: smooth(previous, sample), lasted: gap > 0 && gap <= LONGEST_GAP_SECONDS ? gap : 0 };
+}
+
+/** Of strength alone: turning the phone swings the Earth's field between the axes, which would pass for metal. */
+export const changeFrom = (background: number, field: Vector): number =>
+  Math.abs(magnitude(field) - background);
+
+export const tickGapMs = (change: number): number => 70 + 1130 * Math.min(1, NOTICEABLE_UT / change);
+
+export const axesOf = (field: Vector | null, mark: DecimalMark): Detail[] =>
+  (['x', 'y', 'z'] as const).map((axis) => ({
+    label: axis.toUpperCase(),
+    value: formatLevel(FIELD, field && field[axis], mark),
+  }));
