@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 
-import { Chips } from '@/components/ui/Chips';
 import { PageBody } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { Stats } from '@/components/ui/Stats';
@@ -10,11 +9,12 @@ import { useLatest } from '@/hooks/useLatest';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import type { Calculator } from '@/lib/calculators/calculator';
 import { LAST_USED } from '@/lib/calculators/choices';
-import { listingOf, type CalculatorTool } from '@/lib/calculators/directory';
+import type { CalculatorTool } from '@/lib/calculators/directory';
 import { readingOf } from '@/lib/calculators/reading';
 import { asTyped } from '@/lib/calculators/work';
 import { detailsFrom } from '@/lib/records/entry';
 
+import { Chooser } from './Chooser';
 import { Examples } from './Examples';
 import { Assumptions, JobForm } from './Form';
 import { Marks } from './Marks';
@@ -44,13 +44,8 @@ function Workbench({ tool, calculators, link }: Props & { link: Link }): ReactNo
 
   return (
     <PageBody>
-      <Chips
-        label="Calculator"
-        options={calculators.map(({ id }) => ({
-          value: id,
-          label: listingOf(id).name,
-          icon: listingOf(id).icon,
-        }))}
+      <Chooser
+        ids={calculators.map(({ id }) => id)}
         value={calculator.id}
         onChange={(id) => {
           setOpenId(id);
@@ -69,8 +64,8 @@ function Workbench({ tool, calculators, link }: Props & { link: Link }): ReactNo
       <JobForm key={calculator.id} calculation={calculation} />
       {!outcome.kind && outcome.stats && <Stats stats={detailsFrom(outcome.stats)} />}
       {!outcome.kind && outcome.marks && <Marks marks={outcome.marks} />}
-      <Assumptions calculation={calculation} />
       <Examples calculation={calculation} />
+      <Assumptions calculation={calculation} />
     </PageBody>
   );
 }

@@ -40,11 +40,12 @@ function Fields({ inputs, calculation }: Props & { inputs: Input[] }): ReactNode
 export function JobForm({ calculation }: Props): ReactNode {
   const { tw } = useLook();
   const { inputs, notation, choose, type, clear } = calculation;
+  const hasUnitChoice = inputs.some(({ field }) => field.unit === 'chosen');
   return (
     <Card style={tw('p-3')}>
       <Fields calculation={calculation} inputs={inputs.filter(({ field }) => !field.isAssumption)} />
       <View style={tw('flex-row flex-wrap items-center gap-1.5')}>
-        {inputs.some(({ field }) => field.unit === 'chosen') && (
+        {hasUnitChoice && (
           <Segments
             label="Unit"
             options={LENGTH_UNITS[notation.system].map((unit) => ({ value: unit, label: unit }))}
@@ -52,7 +53,7 @@ export function JobForm({ calculation }: Props): ReactNode {
             onChange={(unit) => choose({ unit })}
           />
         )}
-        <SavedLengths inputs={inputs} onPick={type} />
+        <SavedLengths inputs={inputs} onPick={type} isBrief={hasUnitChoice} />
         <Button
           label="Clear"
           size="small"

@@ -12,8 +12,11 @@ import { clamp } from '@/lib/clamp';
 
 import { Sketch } from './Sketch';
 
-/** The width of a bold digit, as a share of the font size. */
-const DIGIT_WIDTH = 0.62;
+/** The most that an answer's characters average in width, as a share of the font size. */
+const CHARACTER_WIDTH = 0.67;
+
+/** Lets a line break fall neither before a unit nor after the equals sign. */
+const keptTogether = (working: string): string => working.replace(/(\d(?= \w)|=|US) /g, '$1\u00a0');
 
 /** The answer beside its diagram. It sits above the fields, where the keyboard cannot hide it. */
 export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): ReactNode {
@@ -22,7 +25,7 @@ export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): Rea
   const [room, setRoom] = useState(140);
   const solution = outcome.kind ? null : outcome;
   const answer = solution?.answer.text ?? null;
-  const fontSize = Math.floor(clamp(room / ((answer?.length ?? 1) * DIGIT_WIDTH), 22, 42));
+  const fontSize = Math.floor(clamp(room / ((answer?.length ?? 1) * CHARACTER_WIDTH), 22, 42));
   return (
     <GradientCard eyebrow={mode.finds}>
       <View style={tw('gap-2', !isStacked && 'flex-row')}>
@@ -31,7 +34,12 @@ export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): Rea
           onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
         >
           <Readout value={answer}>
-            <Text kind="value" tone="white" style={{ fontSize, lineHeight: Math.round(fontSize * 1.15) }}>
+            <Text
+              kind="value"
+              tone="white"
+              maxFontSizeMultiplier={1}
+              style={{ fontSize, lineHeight: Math.round(fontSize * 1.15) }}
+            >
               {answer ?? '–'}
             </Text>
           </Readout>
@@ -55,7 +63,7 @@ export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): Rea
           aria-live={outcome.kind === 'problem' ? 'polite' : 'off'}
           style={tw('flex-1')}
         >
-          {outcome.kind ? outcome.message : outcome.working}
+          {outcome.kind ? outcome.message : keptTogether(outcome.working)}
           {outcome.kind === 'waiting' && ', or try an example'}
         </Text>
       </View>

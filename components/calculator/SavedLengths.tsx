@@ -15,6 +15,7 @@ import { formatDay } from '@/lib/dates';
 import { unitById } from '@/lib/units';
 
 const MOST_LISTED = 50;
+const TITLE = 'Insert a saved length';
 
 type Props = { inputs: Input[]; onPick: (key: string, text: string) => void };
 
@@ -26,7 +27,7 @@ function LengthSheet({
 }: Props & { lengths: SavedLength[]; onClose: () => void }): ReactNode {
   const [target, setTarget] = useState((inputs.find(({ text }) => text === '') ?? inputs[0]).key);
   return (
-    <Sheet title="Use a saved length" onClose={onClose}>
+    <Sheet title={TITLE} onClose={onClose}>
       {(close) => (
         <>
           <SectionLabel>Put it in</SectionLabel>
@@ -59,7 +60,7 @@ function LengthSheet({
 }
 
 /** Fills any length field from the notebook. It shows only if there is such a field and such an entry. */
-export function SavedLengths({ inputs, onPick }: Props): ReactNode {
+export function SavedLengths({ inputs, onPick, isBrief }: Props & { isBrief: boolean }): ReactNode {
   const { mark } = useNumbers();
   const entries = useStore(useRecords().notebook, (notebook) => notebook.entries);
   const lengths = useMemo(() => savedLengths(entries, mark, MOST_LISTED), [entries, mark]);
@@ -69,8 +70,8 @@ export function SavedLengths({ inputs, onPick }: Props): ReactNode {
   return (
     <>
       <Button
-        label="Saved"
-        aria-label="Saved lengths"
+        label={isBrief ? 'Insert' : TITLE}
+        aria-label={TITLE}
         icon="book-outline"
         size="small"
         fill="soft"

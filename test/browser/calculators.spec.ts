@@ -33,12 +33,12 @@ test('a room becomes tins of paint, saved with its sizes', async ({ page, phone 
 test('a saved length fills a field of another calculator', async ({ page, phone }) => {
   await phone.open('/tools/maths?calculator=pythagoras');
   await fill(page, { 'Side A': '3', 'Side B': '4' });
-  await expect(button(page, 'Saved lengths')).toHaveCount(0);
+  await expect(button(page, 'Insert a saved length')).toHaveCount(0);
   await save(page);
 
   await page.getByRole('radio', { name: 'Even spacing' }).click();
   await fill(page, { Items: '4' });
-  await button(page, 'Saved lengths').click();
+  await button(page, 'Insert a saved length').click();
   await page.getByRole('dialog').getByRole('button', { name: '5 m' }).click();
   await expect(page.getByTestId('readout')).toHaveText('1000 mm');
 

@@ -5,7 +5,7 @@ export { Materials as Body } from './Materials';
 export const guide: Guide = {
   steps: [
     'Choose paint, tiles or concrete, and type the sizes as you would write them, such as 240 cm or 7′ 10″.',
-    'Once the notebook holds a length, Saved puts it in any length field.',
+    'Once the notebook holds a length, Insert puts it in any length field.',
     'Check “Product and allowances” against the tin, box or bag that you mean to buy.',
     'Save keeps the sizes, the working and what to buy.',
   ],
