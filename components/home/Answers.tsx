@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { Tinted } from '@/components/ui/Tinted';
-import { findTool } from '@/constants/catalogue';
+import { toolById } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { formatNumber, withSymbol } from '@/lib/numbers/format';
@@ -59,7 +59,7 @@ export function Answers({ answers }: { answers: Answer[] }): ReactNode {
   const { name } = answers[0].to.category;
   const isAlone = answers.length === 1;
   return (
-    <Tinted hue={findTool('converter')?.hue}>
+    <Tinted hue={toolById('converter').hue}>
       <GradientCard eyebrow={isAlone ? name : `${name} · which do you mean?`}>
         {answers.map((answer, place) => (
           <AnswerRow key={place} answer={answer} isFirst={place === 0} isAlone={isAlone} />

@@ -122,6 +122,8 @@ test('Home answers a typed conversion, and opens it in the converter', async ({ 
   await expect(button(page, '1 UK cup is 284.130625 mL')).toContainText('Imperial cup');
   await expect(button(page, '1 metric cup is 250 mL')).toBeVisible();
 
+  await search.fill('paint');
+  await expect(button(page, /^Paint calculator/)).toBeVisible();
   await search.fill('5 kg to cm');
   await expect(page.getByText('“kg” measures mass, not length')).toBeVisible();
   await search.fill('5 ft');
