@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 
+import { ManyChips } from '@/components/ui/ManyChips';
 import { PageBody } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { Stats } from '@/components/ui/Stats';
@@ -14,7 +15,6 @@ import { readingOf } from '@/lib/calculators/reading';
 import { asTyped } from '@/lib/calculators/work';
 import { detailsFrom } from '@/lib/records/entry';
 
-import { Chooser } from './Chooser';
 import { Examples } from './Examples';
 import { Assumptions, JobForm } from './Form';
 import { Marks } from './Marks';
@@ -44,8 +44,14 @@ function Workbench({ tool, calculators, link }: Props & { link: Link }): ReactNo
 
   return (
     <PageBody>
-      <Chooser
-        ids={calculators.map(({ id }) => id)}
+      <ManyChips
+        title="All calculators"
+        label="Calculator"
+        options={calculators.map(({ id }) => ({
+          value: id,
+          label: listingOf(id).name,
+          icon: listingOf(id).icon,
+        }))}
         value={calculator.id}
         onChange={(id) => {
           setOpenId(id);

@@ -17,10 +17,10 @@ export function Marks({ marks }: { marks: string[] }): ReactNode {
             key={index}
             role="listitem"
             accessible
-            style={tw('flex-row items-center gap-2 rounded-lg bg-accent/10 px-2.5 py-1.5')}
+            style={tw('min-w-24 rounded-lg bg-accent/10 px-2.5 py-1.5')}
           >
             <Text kind="badge" tone="accentInk">
-              {index + 1}
+              {`Item ${index + 1}`}
             </Text>
             <Text kind="strong" tabular>
               {mark}

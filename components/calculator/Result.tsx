@@ -1,19 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Readout } from '@/components/tool/Readout';
+import { FittedQuantity } from '@/components/ui/FittedQuantity';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
-import type { Mode } from '@/lib/calculators/calculator';
+import { DIAGRAM_SIZE, type Mode } from '@/lib/calculators/calculator';
 import type { Outcome } from '@/lib/calculators/work';
-import { clamp } from '@/lib/clamp';
 
 import { Sketch } from './Sketch';
 
-/** The most that an answer's characters average in width, as a share of the font size. */
-const CHARACTER_WIDTH = 0.67;
+/** The page's gutters and the card's padding. */
+const MARGINS = 76;
 
 /** Lets a line break fall neither before a unit nor after the equals sign. */
 const keptTogether = (working: string): string => working.replace(/(\d(?= \w)|=|US) /g, '$1\u00a0');
@@ -22,26 +22,19 @@ const keptTogether = (working: string): string => working.replace(/(\d(?= \w)|=|
 export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): ReactNode {
   const { tw } = useLook();
   const isStacked = useWindowDimensions().fontScale > 1.3;
-  const [room, setRoom] = useState(140);
   const solution = outcome.kind ? null : outcome;
   const answer = solution?.answer.text ?? null;
-  const fontSize = Math.floor(clamp(room / ((answer?.length ?? 1) * CHARACTER_WIDTH), 22, 42));
+  const [number, symbol = ''] = (answer ?? '–').split(/ (?=\S+$)/);
   return (
     <GradientCard eyebrow={mode.finds}>
       <View style={tw('gap-2', !isStacked && 'flex-row')}>
-        <View
-          style={tw(!isStacked && '-mt-1 flex-1')}
-          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
-        >
+        <View style={tw(!isStacked && '-mt-1 flex-1')}>
           <Readout value={answer}>
-            <Text
-              kind="value"
-              tone="white"
-              maxFontSizeMultiplier={1}
-              style={{ fontSize, lineHeight: Math.round(fontSize * 1.15) }}
-            >
-              {answer ?? '–'}
-            </Text>
+            <FittedQuantity
+              number={number.replaceAll(' ', '\u00a0')}
+              symbol={symbol}
+              inset={MARGINS + (isStacked ? 0 : DIAGRAM_SIZE.width)}
+            />
           </Readout>
           {solution?.caption !== undefined && (
             <Text kind="small" tone="white">

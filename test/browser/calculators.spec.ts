@@ -36,7 +36,9 @@ test('a saved length fills a field of another calculator', async ({ page, phone 
   await expect(button(page, 'Insert a saved length')).toHaveCount(0);
   await save(page);
 
-  await page.getByRole('radio', { name: 'Even spacing' }).click();
+  await button(page, 'All calculators').click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Even spacing' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await fill(page, { Items: '4' });
   await button(page, 'Insert a saved length').click();
   await page.getByRole('dialog').getByRole('button', { name: '5 m' }).click();

@@ -4,7 +4,7 @@ export { Maths as Body } from './Maths';
 
 export const guide: Guide = {
   steps: [
-    'Slide or unfold the top row to choose a calculator. The diagram shows what to measure.',
+    'Choose a calculator from the top row. The diagram shows what to measure.',
     'Type sizes as you would write them, such as 30 cm, 1 1/2 or 5′ 3″.',
     'Once the notebook holds a length, Insert puts it in any length field.',
     'Tap the answer to copy it. Save keeps the sizes and the working too.',
