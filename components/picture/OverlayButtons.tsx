@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 
 const ON_PICTURE = { round: true, fill: 'plain', tone: 'white' } as const;
-const PILL = 'absolute bottom-2 flex-row items-center rounded-full bg-black/70';
+const PILL = 'absolute bottom-2 flex-row items-center rounded-full border border-white/25 bg-black/70';
 
 const DIRECTIONS = [
   { label: 'Look left', icon: 'chevron-back', x: -1, y: 0 },

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
 import type { Size } from '@/components/ui/Stage';
+import { useLatest } from '@/hooks/useLatest';
 import { confine, UNZOOMED, type Framing } from '@/lib/pictures/framing';
 
 const GLIDE = { duration: 160 };
@@ -27,10 +28,14 @@ export function useFraming(fitted: Size, window: Size): FramingControl {
     return { ...target.getState() };
   }
 
+  const follow = useLatest((change: Change) => shown.set(aim(change)));
+  // A window that changes size could otherwise leave the picture out of sight.
+  useEffect(() => follow((framing) => framing), [follow, window.width, window.height]);
+
   return {
     shown,
     scale: useStore(target, ({ scale }) => scale),
-    follow: (change) => shown.set(aim(change)),
+    follow,
     glide: (change) => shown.set(withTiming(aim(change), GLIDE)),
   };
 }

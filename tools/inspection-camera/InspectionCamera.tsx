@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 
 import { ShutterRow, SideSwitch, TorchSwitch } from '@/components/camera/CameraButtons';
-import { CameraSlider } from '@/components/camera/CameraSliders';
 import { Hint } from '@/components/camera/Hint';
 import { useCamera } from '@/components/camera/useCamera';
 import { useMagnification } from '@/components/camera/useMagnification';
@@ -17,12 +16,12 @@ import { useNumbers } from '@/hooks/useNumbers';
 import { defineChoices } from '@/lib/records/choices';
 import { detailsFrom } from '@/lib/records/entry';
 
+import { ExposureSlider } from './ExposureSlider';
 import { Grid, LastSnapshot, SecondsLeft } from './Overlays';
 import { useShutter } from './useShutter';
 
 const DELAYS = [0, 3, 10] as const;
 const DELAY_OPTIONS = DELAYS.map((value) => ({ value, label: value === 0 ? 'No delay' : `${value} s` }));
-const EV_STEP = 0.5;
 
 const CHOICES = defineChoices(
   'inspection-camera',
@@ -66,17 +65,7 @@ export function InspectionCamera(): ReactNode {
       ) : (
         <>
           {exposureRange && (
-            <CameraSlider
-              label="Exposure"
-              text={bias}
-              spoken={bias}
-              value={exposure}
-              // Steps count from the lower end, so only whole ones let the slider come back to zero.
-              min={Math.ceil(exposureRange.min / EV_STEP) * EV_STEP}
-              max={Math.floor(exposureRange.max / EV_STEP) * EV_STEP}
-              step={EV_STEP}
-              onChange={setExposure}
-            />
+            <ExposureSlider range={exposureRange} exposure={exposure} text={bias} onChange={setExposure} />
           )}
           <Segments
             label="Delay"
