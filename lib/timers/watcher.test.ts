@@ -84,12 +84,13 @@ test('every running timer has exactly one alarm, at its end, and no other has an
   };
   const step = fc.record({
     action: fc.constantFrom(...Object.keys(actions)),
-    target: fc.nat(5),
+    // Mostly the same timer, so that its calls overlap.
+    target: fc.constantFrom(0, 0, 0, 1, 2),
     seconds: fc.constantFrom(1, 2, 3600),
-    thenMs: fc.constantFrom(0, 5, 60, 250, 900),
+    thenMs: fc.constantFrom(0, 5, 20, 60, 900),
   });
   const steps = fc.array(step, { minLength: 4, maxLength: 20 });
-  const delays = fc.array(fc.nat(400), { minLength: 1 });
+  const delays = fc.array(fc.constantFrom(0, 0, 3, 40, 400), { minLength: 12 });
   await fc.assert(
     fc.asyncProperty(steps, delays, async (script, waits) => {
       jest.clearAllTimers();
