@@ -1,2 +1,15 @@
-export const Body = (): null => null;
-export const guide = { steps: [], trust: '' };
+import type { Guide } from '@/components/tool/GuideSheet';
+
+export { CompassCalibration as Calibration } from './calibration/CompassCalibration';
+export { Compass as Body } from './Compass';
+
+export const guide: Guide = {
+  steps: [
+    'Point the top edge of the phone. It need not be level. Held upright, it reads where the rear camera points.',
+    'Tap Lock bearing to keep a direction. The dial then says how far to turn.',
+    'To match a map, tap North and choose true north.',
+    'If the field reads as disturbed even in the open, calibrate with a figure 8.',
+  ],
+  trust:
+    'Expect about 5° in the open. Cars, steel, speakers and magnetic cases can pull it much further, not always with a warning. Carry a real compass where your safety depends on it.',
+};

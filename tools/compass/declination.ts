@@ -1,0 +1,28 @@
+import { magvar } from 'magvar';
+
+import type { DecimalMark } from '@/lib/device/system';
+import { readAmount, type Amount } from '@/lib/numbers/amount';
+import { formatFixed } from '@/lib/numbers/format';
+import { problem } from '@/lib/numbers/unreadable';
+
+const SIDE = /^\s*(east|west|e|w)(?![a-z])|([^a-z])(east|west|e|w)\s*$/i;
+
+type Spot = { lat: number; lon: number; heightKm?: number };
+
+/** How far east of true north a needle points, in degrees, by the World Magnetic Model. */
+export const declinationAt = ({ lat, lon, heightKm = 0 }: Spot, when: Date | number): number =>
+  magvar(lat, lon, heightKm, when);
+
+export const formatDeclination = (degrees: number, mark: DecimalMark): string =>
+  `${formatFixed(Math.abs(degrees), 1, mark)}° ${degrees < 0 ? 'W' : 'E'}`;
+
+/** Reads a declination as maps print it: "3.5° W" and "−3.5" are the same. */
+export function readDeclination(text: string, mark: DecimalMark): Amount {
+  const [, before, , after] = SIDE.exec(text) ?? [];
+  const side = before ?? after;
+  const amount = readAmount(text.replace(SIDE, '$2'), { unit: '°', min: -180, max: 180 }, mark);
+  if (amount.kind !== 'value') return amount;
+  if (side && amount.value < 0) return problem('Use a minus sign or a direction, not both');
+  const value = side?.toLowerCase().startsWith('w') ? -amount.value : amount.value;
+  return { kind: 'value', value, understood: formatDeclination(value, mark) };
+}

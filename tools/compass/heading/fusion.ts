@@ -1,0 +1,74 @@
+import { magnitude } from '@/lib/vector';
+
+import { Attitude } from './attitude';
+import { axesFrom, type Axes } from './axes';
+import { isNatural } from './fields';
+import type { Frame } from './frames';
+import { NOISE } from './noise';
+import { Stillness } from './stillness';
+import { Stretch } from './stretch';
+
+/** The filters step about ten times a second, whatever the sensors' rate. */
+const STRETCH_S = 0.095;
+/** They start from the mean over one stride, in which a walker's sway cancels out. */
+const FIRST_STRETCH_S = 1;
+const REST_AFTER_S = 1;
+/** Chance exceeds this less than once in a hundred (χ², three degrees of freedom). */
+const PROVEN_GAP = 12;
+
+/** Runs one filter that trusts the gyroscope and one wary of bias, and follows the second once it proves a bias. */
+export class Fusion {
+  latest: Frame;
+  private readonly stillness: Stillness;
+  private stretch = new Stretch();
+  private filters: Attitude[] = [];
+  private chosen: Attitude | null = null;
+  private wasResting = false;
+  private hasMoved = false;
+
+  constructor(first: Frame) {
+    this.latest = first;
+    this.stillness = new Stillness(first);
+  }
+
+  step(frame: Frame): void {
+    this.stillness.step(frame, frame.t - this.latest.t);
+    this.hasMoved ||= this.stillness.seconds === 0;
+    this.stretch.extend(this.latest, frame);
+    this.latest = frame;
+    if (this.stretch.seconds < (this.chosen ? STRETCH_S : FIRST_STRETCH_S)) return;
+    if (this.chosen) this.advance();
+    else this.begin();
+    this.stretch = new Stretch();
+  }
+
+  axes(): Axes | null {
+    const { chosen, stretch } = this;
+    return chosen ? stretch.carry(chosen.axes, chosen.bias) : axesFrom(stretch.force(), stretch.field());
+  }
+
+  private begin(): void {
+    const axes = this.axes();
+    if (!axes) return;
+    this.filters = NOISE.biases.map((spread) => new Attitude(axes, this.stretch.field(), spread));
+    this.chosen = this.filters[0];
+  }
+
+  private advance(): void {
+    const { seconds, mean } = this.stillness;
+    const isResting = seconds >= REST_AFTER_S || !this.hasMoved;
+    for (const filter of this.filters) {
+      filter.advance(this.stretch, isResting && this.wasResting);
+      if (isResting && !this.wasResting)
+        filter.settle(
+          mean,
+          isNatural(magnitude(mean.field)) || !isNatural(magnitude(filter.fields.trusted.field)),
+        );
+    }
+    this.wasResting = isResting;
+    const [trusting, wary] = this.filters;
+    // A filter that has mistaken a bent field for bias soon loses sight of the Earth's.
+    const support = wary.fields.trusted.seconds / trusting.fields.trusted.seconds;
+    this.chosen = wary.biasGap(trusting) * support ** 2 > PROVEN_GAP ? wary : trusting;
+  }
+}
