@@ -20,7 +20,7 @@ export const formatDeclination = (degrees: number, mark: DecimalMark): string =>
 export function readDeclination(text: string, mark: DecimalMark): Amount {
   const [, before, , after] = SIDE.exec(text) ?? [];
   const side = before ?? after;
-  const amount = readAmount(text.replace(SIDE, '$2'), { unit: '°', min: -180, max: 180 }, mark);
+  const amount = readAmount(text.replace(SIDE, '$2'), { unit: 'deg', min: -180, max: 180 }, mark);
   if (amount.kind !== 'value') return amount;
   if (side && amount.value < 0) return problem('Use a minus sign or a direction, not both');
   const value = side?.toLowerCase().startsWith('w') ? -amount.value : amount.value;

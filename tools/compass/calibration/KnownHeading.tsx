@@ -21,7 +21,7 @@ export function KnownHeading({ methods }: { methods: ReactNode }): ReactNode {
   const north = useNorth();
   const [typed, setTyped] = useState('');
   const [outcome, setOutcome] = useState<CalibrationOutcome | null>(null);
-  const amount = useNumbers().read(typed, { unit: '°', min: 0, max: 360 });
+  const amount = useNumbers().read(typed, { unit: 'deg', min: 0, max: 360 });
   const hasHeading = amount.kind === 'value';
   return (
     <GuidedCalibration

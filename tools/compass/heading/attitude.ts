@@ -1,4 +1,4 @@
-import { add, dot, magnitude, scale, subtract, ZERO_VECTOR, type Vector } from '@/lib/vector';
+import { add, magnitude, scale, subtract, ZERO_VECTOR, type Vector } from '@/lib/vector';
 
 import { afterTurn, axesFrom, toPhone, toWorld, type Axes } from './axes';
 import { FieldMemory } from './fields';
