@@ -10,8 +10,8 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useLook } from '@/context/look';
 import { TOOL_MODULES } from '@/tools/modules';
 
-/** Home has been drawn by then, and no thumb has reached it. */
-const LULL_MS = 250;
+/** Even a slow phone has drawn Home by then, and no thumb has reached it. */
+const LULL_MS = 600;
 
 type Search = typeof import('@/components/home/SearchResults');
 
