@@ -33,7 +33,8 @@ export function ExtraKeys(): ReactNode {
   const { tw } = useLook();
   const target = useStore(useKeyTarget());
   if (!target) return null;
-  const keyStyle = tw('max-w-20 flex-1 items-center justify-center');
+  // Eight keys of full width do not fit the narrowest phones.
+  const keyStyle = tw('min-w-10 max-w-20 flex-1 items-center justify-center');
   return (
     <View
       style={tw('flex-row justify-center border-t border-edge bg-bar')}
