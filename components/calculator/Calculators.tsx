@@ -10,7 +10,7 @@ import { useLatest } from '@/hooks/useLatest';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import type { Calculator } from '@/lib/calculators/calculator';
 import { LAST_USED } from '@/lib/calculators/choices';
-import type { CalculatorTool } from '@/lib/calculators/directory';
+import { listingOf, type CalculatorTool } from '@/lib/calculators/directory';
 import { readingOf } from '@/lib/calculators/reading';
 import { asTyped } from '@/lib/calculators/work';
 import { detailsFrom } from '@/lib/records/entry';
