@@ -31,7 +31,9 @@ test('a room becomes tins of paint, saved with its sizes', async ({ page, phone 
 });
 
 test('a saved length fills a field of another calculator', async ({ page, phone }) => {
-  await phone.open('/tools/maths?calculator=pythagoras');
+  await phone.open('/');
+  await page.getByLabel(/^Search/).fill('hypotenuse');
+  await button(page, 'Pythagoras calculator').click();
   await fill(page, { 'Side A': '3', 'Side B': '4' });
   await expect(button(page, 'Insert a saved length')).toHaveCount(0);
   await save(page);
