@@ -12,3 +12,13 @@ export function formatTimeOfDay(date: Date, uses24HourClock: boolean): string {
   if (uses24HourClock) return `${String(hours).padStart(2, '0')}:${minutes}`;
   return `${hours % 12 || 12}:${minutes} ${hours < 12 ? 'am' : 'pm'}`;
 }
+
+export const formatMoment = (date: Date, uses24HourClock: boolean): string =>
+  `${formatDay(date)}, ${formatTimeOfDay(date, uses24HourClock)}`;
+
+export function nameOfDay(date: Date, now: Date): string {
+  const day = formatDay(date);
+  const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
+  if (day === formatDay(now)) return 'Today';
+  return day === formatDay(yesterday) ? 'Yesterday' : day;
+}

@@ -39,7 +39,7 @@ function EraseRow({ warning, verb, done, erase, ...row }: EraseRowProps): ReactN
 }
 
 export function DataRows(): ReactNode {
-  const { calibrations, notebook } = useRecords();
+  const { calibrations, jobs, notebook } = useRecords();
   const calibrationCount = useStore(calibrations, (all) => all.length);
   const entryCount = useStore(notebook, ({ entries }) => entries.length);
   return (
@@ -57,10 +57,10 @@ export function DataRows(): ReactNode {
         icon="trash-outline"
         title="Clear notebook"
         hint={countOf(entryCount, 'entry', 'entries')}
-        warning="Every entry, note and photo is deleted. This cannot be undone."
+        warning="Every entry, note, photo and job is deleted. This cannot be undone."
         verb="Clear"
         done="Notebook cleared"
-        erase={notebook.clear}
+        erase={async () => (await Promise.all([notebook.clear(), jobs.update(() => [])])).every(Boolean)}
       />
     </RowGroup>
   );

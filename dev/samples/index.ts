@@ -28,8 +28,9 @@ function sampleEntry(age: number, now: number): NotebookEntry {
 
 /** Leaves alone a notebook that holds anything, readable or not. */
 export async function fillNotebook(storage: KeyValueStore, count: number): Promise<void> {
-  const parts = await openParts({ storage, newId });
-  if (parts.found.length > 0 || parts.faults.length > 0) return;
+  let found = 0;
+  const parts = await openParts({ storage, newId }, (entries) => (found += entries.length));
+  if (found > 0 || parts.faults.length > 0) return;
   const now = Date.now();
   for (let age = count - 1; age >= 0; age--) parts.put(sampleEntry(age, now));
   await parts.flush();

@@ -61,3 +61,7 @@ export const calibratedDetail = (isCalibrated: boolean): Detail => ({
   label: 'Calibrated',
   value: isCalibrated ? 'Yes' : 'No',
 });
+
+/** An entry's text, unless its headline already says it all. */
+export const textBeyondHeadline = ({ text, headline }: NotebookEntry): string | null =>
+  text === headline ? null : text;

@@ -5,6 +5,7 @@ import { createCell, type Cell } from './cell';
 import { choicesChecker, type StoredChoices } from './choices';
 import { FavouriteSchema, type Favourite } from './favourites';
 import { fieldsOf, listOf, type Checker } from './format';
+import { JobSchema, type Job } from './jobs';
 import { openNotebook, type Notebook } from './notebook';
 import { createWriteQueue } from './queue';
 import { firstSettings, SettingsSchema, type Settings } from './settings';
@@ -27,6 +28,7 @@ export type Records = {
   timers: Cell<Timer[]>;
   stopwatch: Cell<StopwatchState>;
   metronome: Cell<MetronomeSettings>;
+  jobs: Cell<Job[]>;
   notebook: Notebook;
   /** What could not be read at launch. The notebook loads later, and reports its own. */
   faults: readonly { key: string; fault: Fault }[];
@@ -52,15 +54,18 @@ export async function openRecords(
     return cell;
   }
 
-  const [settings, favourites, calibrations, choices, timers, stopwatch, metronome] = await Promise.all([
-    open('settings', fieldsOf(SettingsSchema, firstSettings(device.info.usesUsUnits))),
-    open('favourites', listOf(FavouriteSchema)),
-    open('calibrations', listOf(CalibrationSchema)),
-    open('choices', choicesChecker),
-    open('timers', timersChecker),
-    open('stopwatch', stopwatchChecker),
-    open('metronome', metronomeChecker),
-  ]);
+  const [settings, favourites, calibrations, choices, timers, stopwatch, metronome, jobs] = await Promise.all(
+    [
+      open('settings', fieldsOf(SettingsSchema, firstSettings(device.info.usesUsUnits))),
+      open('favourites', listOf(FavouriteSchema)),
+      open('calibrations', listOf(CalibrationSchema)),
+      open('choices', choicesChecker),
+      open('timers', timersChecker),
+      open('stopwatch', stopwatchChecker),
+      open('metronome', metronomeChecker),
+      open('jobs', listOf(JobSchema)),
+    ],
+  );
   const notebook = openNotebook(device, queue);
 
   return {
@@ -71,6 +76,7 @@ export async function openRecords(
     timers,
     stopwatch,
     metronome,
+    jobs,
     notebook,
     faults,
     tidy: async () => {

@@ -17,6 +17,7 @@ const NOTEBOOK_FULL = 'The notebook is full at 20,000 entries. Delete some to sa
 const TEXT_TOO_LONG = 'That is over 50,000 characters, too long for one entry. You can still copy it.';
 
 export type NotebookState = {
+  /** Until it is, `entries` holds only the newest. */
   isLoaded: boolean;
   /** Newest first. */
   entries: readonly NotebookEntry[];
@@ -37,6 +38,9 @@ export type Notebook = Watchable<NotebookState> & {
   tidy: () => Promise<boolean>;
 };
 
+const newestFirst = (a: NotebookEntry, b: NotebookEntry): number =>
+  Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt);
+
 export function openNotebook(
   device: Pick<Device, 'storage' | 'images' | 'newId'>,
   queue: WriteQueue,
@@ -49,11 +53,10 @@ export function openNotebook(
   const entries = (): readonly NotebookEntry[] => watchable.getState().entries;
   const imagesToDelete = new Set<string>();
 
-  const opening = openParts(device).then((parts) => {
-    const newestFirst = parts.found
-      .reverse()
-      .sort((a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt));
-    setState({ isLoaded: true, entries: newestFirst, faults: parts.faults });
+  const show = (found: NotebookEntry[]): void =>
+    setState({ entries: entries().concat(found.reverse()).sort(newestFirst) });
+  const opening = openParts(device, show).then((parts) => {
+    setState({ isLoaded: true, faults: parts.faults });
     return parts;
   });
 

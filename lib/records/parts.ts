@@ -5,6 +5,7 @@ import { openSlot, slotHolding, unreadSlot, type Fault, type Slot, type SlotStor
 /** Android cannot read back a value over about 2 MB, so the notebook is stored in parts well under that. */
 export const PART_BYTES = 512 * 1024;
 
+const FRAME_MS = 16;
 const PART_KEY = /^notebook(?:\.([1-9]\d*))?$/;
 const keyOf = (number: number): string => (number === 0 ? 'notebook' : `notebook.${number}`);
 const checker = listOf(EntrySchema);
@@ -21,8 +22,6 @@ type Part = {
 
 /** Which entry is stored under which key. Changes are in memory until `flush`. */
 export type NotebookParts = {
-  /** What was found at launch, in stored order. */
-  found: NotebookEntry[];
   faults: Fault[];
   /** Adds an entry, or replaces the one with its id. */
   put: (entry: NotebookEntry) => void;
@@ -41,19 +40,19 @@ const partOf = (number: number, slot: Slot<NotebookEntry[]>): Part => ({
 
 const bytesOf = (part: Part): number => part.bytes ?? byteLength(encode([...part.entries.values()]));
 
-async function readParts(device: SlotStorage): Promise<Part[]> {
-  const numbers = (await device.storage.getAllKeys())
+const partNumbers = (keys: readonly string[]): number[] =>
+  keys
     .map((key) => PART_KEY.exec(key))
     .flatMap((match) => (match ? [Number(match[1] ?? 0)] : []))
-    .sort((a, b) => a - b);
-  return Promise.all(
-    numbers.map(async (number) => partOf(number, await openSlot(device, keyOf(number), checker))),
-  );
-}
+    .sort((a, b) => b - a);
 
-export async function openParts(device: SlotStorage): Promise<NotebookParts> {
-  const listed = await readParts(device).catch(() => null);
-  const parts = listed ?? [];
+/** Reads the newest part first, and hands each one's entries to `onFound` in stored order. */
+export async function openParts(
+  device: SlotStorage,
+  onFound: (entries: NotebookEntry[]) => void,
+): Promise<NotebookParts> {
+  const listed = await device.storage.getAllKeys().then(partNumbers, () => null);
+  const parts: Part[] = [];
   const homes = new Map<string, Part>();
   const changed = new Set<Part>();
 
@@ -113,15 +112,21 @@ export async function openParts(device: SlotStorage): Promise<NotebookParts> {
     for (const part of parts) if (part.slot.fault === 'damaged') changed.add(part);
   }
 
-  for (const part of parts) {
-    for (const id of part.entries.keys()) {
-      // A stop in the middle of a move leaves an older copy in an earlier part.
-      drop(id);
-      homes.set(id, part);
+  for (const number of listed ?? []) {
+    // The screen gets a frame between parts, so a long notebook never freezes the launch.
+    if (parts.length > 0) await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
+    const part = partOf(number, await openSlot(device, keyOf(number), checker));
+    for (const id of [...part.entries.keys()]) {
+      if (homes.has(id)) {
+        // A stop in the middle of a move left this older copy behind.
+        part.entries.delete(id);
+        changed.add(part);
+      } else homes.set(id, part);
     }
+    parts.unshift(part);
+    onFound([...part.entries.values()]);
   }
 
-  const found = parts.flatMap((part) => [...part.entries.values()]);
   const faults: Fault[] = listed ? parts.flatMap((part) => part.slot.fault ?? []) : ['unread'];
-  return { found, faults, put, drop, flush, tidy };
+  return { faults, put, drop, flush, tidy };
 }
