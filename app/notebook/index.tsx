@@ -1,53 +1,90 @@
-import { useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { EntryRow } from '@/components/notebook/EntryRow';
+import { JobFolders } from '@/components/jobs/JobFolders';
+import { NewJobButton } from '@/components/jobs/NewJobButton';
+import { EntryList } from '@/components/notebook/EntryList';
+import { ShareButton } from '@/components/notebook/ShareButton';
 import { StorageBanner } from '@/components/StorageBanner';
 import { Chips } from '@/components/ui/Chips';
-import { COLUMN, Page } from '@/components/ui/Page';
+import { Page } from '@/components/ui/Page';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Placard } from '@/components/ui/Placard';
+import { SearchField } from '@/components/ui/SearchField';
 import { CATALOGUE } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
+import { searchEntries } from '@/lib/notebook/search';
+import { countOf } from '@/lib/words';
+
+const NOTHING_SAVED = (
+  <Placard
+    icon="book-outline"
+    title="No saved measurements yet."
+    hint="Tap Save in any tool, and its reading is kept here."
+  />
+);
+const NOTHING_FOUND = (
+  <Placard
+    icon="search-outline"
+    title="No entry matches"
+    hint="Search looks in readings, notes, recognised text and the names of tools and jobs."
+  />
+);
 
 export default function NotebookRoute(): ReactNode {
   const { tw } = useLook();
-  const { entries, isLoaded, faults } = useStore(useRecords().notebook);
+  const records = useRecords();
+  const { entries, isLoaded, faults } = useStore(records.notebook);
+  const jobs = useStore(records.jobs);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
   const [wanted, setWanted] = useState('all');
+
   const used = new Set<string>(entries.map(({ toolId }) => toolId));
   const filter = used.has(wanted) ? wanted : 'all';
   const filters = CATALOGUE.filter(({ id }) => used.has(id)).map(({ id, name }) => ({
     value: id as string,
     label: name,
   }));
-  return (
-    <Page header={<PageHeader title="Notebook" />}>
-      <View style={tw(COLUMN, 'gap-3 px-4 pt-4')}>
-        <StorageBanner />
-        {used.size > 0 && (
+  const ofTool = filter === 'all' ? entries : entries.filter(({ toolId }) => toolId === filter);
+  const shown = searchEntries(ofTool, jobs, query);
+  // A notebook that could not be read is not an empty one.
+  const withoutEntries = isLoaded && faults.length === 0 ? NOTHING_SAVED : null;
+
+  const header = (
+    <PageHeader title="Notebook">
+      {isLoaded && shown.length > 0 && (
+        <ShareButton title={countOf(shown.length, 'notebook entry', 'notebook entries')} entries={shown} />
+      )}
+      <NewJobButton />
+    </PageHeader>
+  );
+  const finders = (
+    <View style={tw('gap-3')}>
+      <StorageBanner />
+      {entries.length > 0 && (
+        <>
+          <SearchField label="Search the notebook" value={typed} onChangeText={setTyped} />
           <Chips
             label="Filter by tool"
             options={[{ value: 'all', label: 'All' }, ...filters]}
             value={filter}
             onChange={setWanted}
           />
-        )}
-      </View>
-      {isLoaded && entries.length === 0 && faults.length === 0 ? (
-        <Placard
-          icon="book-outline"
-          title="No saved measurements yet."
-          hint="Tap Save in any tool, and its reading is kept here."
-        />
-      ) : (
-        <FlatList
-          data={filter === 'all' ? entries : entries.filter(({ toolId }) => toolId === filter)}
-          renderItem={({ item }) => <EntryRow entry={item} />}
-          contentContainerStyle={tw(COLUMN, 'gap-2 p-4')}
-        />
+        </>
       )}
+      {jobs.length > 0 && query === '' && <JobFolders jobs={jobs} entries={entries} />}
+    </View>
+  );
+  return (
+    <Page header={header}>
+      <EntryList
+        entries={shown}
+        header={finders}
+        empty={entries.length > 0 ? NOTHING_FOUND : withoutEntries}
+      />
     </Page>
   );
 }

@@ -1,21 +1,28 @@
 import { useState, type ReactNode } from 'react';
 
+import { JobRow } from '@/components/jobs/JobRow';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Page, PageBody } from '@/components/ui/Page';
 import { goBack, PageHeader } from '@/components/ui/PageHeader';
-import { Row, RowGroup } from '@/components/ui/Rows';
 import { Text } from '@/components/ui/Text';
 import { Tinted } from '@/components/ui/Tinted';
 import { toolById } from '@/constants/catalogue';
-import { useRecords } from '@/context/records';
-import { formatDay } from '@/lib/dates';
-import { NOTE_LIMIT, type NotebookEntry } from '@/lib/records/entry';
+import { useDevice } from '@/context/device';
+import { formatMoment } from '@/lib/dates';
+import { shoppingList } from '@/lib/notebook/shopping';
+import { textBeyondHeadline, type NotebookEntry } from '@/lib/records/entry';
 
 import { ConfirmDelete } from './ConfirmDelete';
 import { EntryPicture } from './EntryPicture';
+import { Facts } from './Facts';
+import { Handoffs } from './Handoffs';
+import { NoteField } from './NoteField';
+import { ShareButton } from './ShareButton';
+import { useEquivalent } from './useEquivalent';
+
+const LONGEST_BIG_HEADLINE = 16;
 
 export function EntryPage({
   entry,
@@ -24,12 +31,14 @@ export function EntryPage({
   entry: NotebookEntry;
   startsInNote: boolean;
 }): ReactNode {
-  const { notebook } = useRecords();
-  const [note, setNote] = useState(entry.note);
+  const { uses24HourClock } = useDevice().info;
   const [isAsking, setIsAsking] = useState(false);
+  const equivalent = useEquivalent(entry);
   const tool = toolById(entry.toolId);
+  const text = textBeyondHeadline(entry);
   const header = (
     <PageHeader title={tool.name}>
+      <ShareButton title={tool.name} entries={[entry]} />
       <IconButton label="Delete entry" icon="trash-outline" tone="danger" onPress={() => setIsAsking(true)} />
     </PageHeader>
   );
@@ -37,37 +46,32 @@ export function EntryPage({
     <Tinted hue={tool.hue}>
       <Page header={header}>
         <PageBody>
-          <GradientCard eyebrow={formatDay(new Date(entry.createdAt))}>
-            <Text kind="value" tone="white" selectable>
+          <GradientCard eyebrow={formatMoment(new Date(entry.createdAt), uses24HourClock)}>
+            <Text
+              kind={entry.headline.length > LONGEST_BIG_HEADLINE ? 'figure' : 'value'}
+              tone="white"
+              selectable
+            >
               {entry.headline}
             </Text>
+            {equivalent !== null && (
+              <Text kind="heading" tone="white">
+                {equivalent}
+              </Text>
+            )}
           </GradientCard>
-          {entry.text !== null && entry.text !== entry.headline && (
+          <EntryPicture path={entry.imageUri} />
+          <Handoffs entry={entry} />
+          <NoteField entry={entry} autoFocus={startsInNote} />
+          <JobRow entry={entry} />
+          <Facts title="To buy" facts={shoppingList([entry])} />
+          <Facts title="Details" facts={entry.details} />
+          {text !== null && (
             <Card>
               <Text tone="ink" selectable>
-                {entry.text}
+                {text}
               </Text>
             </Card>
-          )}
-          <EntryPicture entry={entry} />
-          <Field
-            label="Note"
-            multiline
-            autoFocus={startsInNote}
-            maxLength={NOTE_LIMIT}
-            hint={`${note.length}/${NOTE_LIMIT}`}
-            value={note}
-            onChangeText={(text) => {
-              setNote(text);
-              void notebook.edit([entry.id], { note: text });
-            }}
-          />
-          {entry.details.length > 0 && (
-            <RowGroup>
-              {entry.details.map(({ label, value }) => (
-                <Row key={label} title={label} hint={value} />
-              ))}
-            </RowGroup>
           )}
         </PageBody>
         {isAsking && (

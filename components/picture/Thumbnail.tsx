@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
-import { Image } from 'react-native';
+import { Image, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { useLook } from '@/context/look';
 
 import { useKeptPicture } from './useKeptPicture';
 
-/** A notebook picture at the size of an icon chip. `children` stand in where there is none. */
-export function Thumbnail({ path, children }: { path: string | null; children: ReactNode }): ReactNode {
+/** A notebook picture, cropped to a square. */
+export function Thumbnail({ path, size }: { path: string | null; size: number }): ReactNode {
   const { tw } = useLook();
   const uri = useKeptPicture(path);
-  if (!uri) return children;
+  const square = tw(`h-[${size}px] w-[${size}px] rounded-[14px] bg-field`);
+  if (uri) return <Image testID="thumbnail" aria-hidden source={{ uri }} style={square} />;
   return (
-    <Image testID="thumbnail" aria-hidden source={{ uri }} style={tw('h-11 w-11 rounded-[14px] bg-field')} />
+    <View style={[square, tw('items-center justify-center')]}>
+      <Icon name="image-outline" tone="quiet" />
+    </View>
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { RingBanner } from '@/components/timers/RingBanner';
 import { useLook } from '@/context/look';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -53,7 +54,10 @@ export function Overlay({ label, motion, onClose, children }: Props): ReactNode 
         closing?.next?.();
       }}
     >
-      <AboveKeyboard>{children(close)}</AboveKeyboard>
+      <AboveKeyboard>
+        {children(close)}
+        <RingBanner />
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Thumbnail } from '@/components/picture/Thumbnail';
-import { IconChip } from '@/components/ui/IconChip';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
@@ -56,9 +55,7 @@ export function LastSnapshot(): ReactNode {
       style={tw('absolute bottom-2 left-2 rounded-2xl border-2 border-white bg-black')}
       onPress={() => router.push(`/notebook/${entry.id}`)}
     >
-      <Thumbnail path={entry.imageUri}>
-        <IconChip icon="image-outline" />
-      </Thumbnail>
+      <Thumbnail path={entry.imageUri} size={44} />
     </Tappable>
   );
 }

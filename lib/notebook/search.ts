@@ -1,0 +1,31 @@
+import { toolById } from '@/constants/catalogue';
+import type { NotebookEntry } from '@/lib/records/entry';
+import type { Job } from '@/lib/records/jobs';
+import { foldText } from '@/lib/search';
+
+// Folding is the slow part, and an entry is replaced whenever it changes.
+const folded = new WeakMap<NotebookEntry, string>();
+
+function wordsOf(entry: NotebookEntry): string {
+  let words = folded.get(entry);
+  if (words === undefined) {
+    words = foldText(`${entry.headline} ${entry.note} ${entry.text ?? ''} ${toolById(entry.toolId).name}`);
+    folded.set(entry, words);
+  }
+  return words;
+}
+
+/** The entries that hold every word typed, in their reading, note, text, tool or job. */
+export function searchEntries(
+  entries: readonly NotebookEntry[],
+  jobs: readonly Job[],
+  query: string,
+): readonly NotebookEntry[] {
+  return foldText(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .reduce((found, term) => {
+      const jobIds = jobs.filter(({ name }) => foldText(name).includes(term)).map(({ id }) => id);
+      return found.filter((entry) => wordsOf(entry).includes(term) || jobIds.includes(entry.jobId ?? ''));
+    }, entries);
+}
