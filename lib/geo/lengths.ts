@@ -1,0 +1,33 @@
+import type { DecimalMark } from '@/lib/device/system';
+import { formatFixed } from '@/lib/numbers/format';
+import type { UnitSystem } from '@/lib/records/settings';
+import { convert } from '@/lib/units/convert';
+
+export const UNKNOWN = 'Unknown';
+
+export const LENGTH_UNITS = {
+  metric: { short: 'm', long: 'km' },
+  imperial: { short: 'ft', long: 'mi' },
+} as const;
+
+export const inShortUnit = (metres: number, system: UnitSystem): number =>
+  convert(metres, 'm', LENGTH_UNITS[system].short);
+
+/** In whole metres or feet. */
+export const formatLength = (metres: number | null, system: UnitSystem): string =>
+  metres === null ? UNKNOWN : `${formatFixed(inShortUnit(metres, system), 0, '.')} ${LENGTH_UNITS[system].short}`;
+
+/** "85 m", "2.13 km", "48.2 km" or "344 km". */
+export function formatDistance(metres: number, system: UnitSystem, mark: DecimalMark): string {
+  if (Math.round(inShortUnit(metres, system)) < 1000) return formatLength(metres, system);
+  const { long } = LENGTH_UNITS[system];
+  const value = convert(metres, 'm', long);
+  return `${formatFixed(value, value < 10 ? 2 : value < 100 ? 1 : 0, mark)} ${long}`;
+}
+
+/** Always in metres, as receivers and the warning state it, with feet beside it for those who use them. */
+export function formatAccuracy(metres: number | null, system: UnitSystem): string {
+  if (metres === null) return UNKNOWN;
+  const metric = `±${Math.ceil(metres)} m`;
+  return system === 'metric' ? metric : `${metric} (${formatLength(metres, system).replace(' ', '\u00a0')})`;
+}
