@@ -4,7 +4,8 @@ import Utm, { LatLon } from 'geodesy/utm.js';
 import type { Place } from './place';
 
 const BANDS = 'CDEFGHJKLMNPQRSTUVWX';
-const UTM = /^(?:UTM:? ?)?(\d\d?) ?(NORTH|SOUTH|[C-X]),? (\d{6}(?:\.\d+)?)(?: ?M? ?E)?,? (\d{1,8}(?:\.\d+)?)(?: ?M? ?N)?$/;
+const UTM =
+  /^(?:UTM:? ?)?(\d\d?) ?(NORTH|SOUTH|[C-X]),? (\d{6}(?:\.\d+)?)(?: ?M? ?E)?,? (\d{1,8}(?:\.\d+)?)(?: ?M? ?N)?$/;
 const MGRS = /^(?:MGRS:? ?)?(\d\d?) ?([C-X]) ?([A-Z])([A-Z]) ?(\d+)(?: (\d+))?$/;
 
 /** The library finds the band by converting back, which can drop a place on a band's edge into the one below. */

@@ -15,7 +15,9 @@ export const inShortUnit = (metres: number, system: UnitSystem): number =>
 
 /** In whole metres or feet. */
 export const formatLength = (metres: number | null, system: UnitSystem): string =>
-  metres === null ? UNKNOWN : `${formatFixed(inShortUnit(metres, system), 0, '.')} ${LENGTH_UNITS[system].short}`;
+  metres === null
+    ? UNKNOWN
+    : `${formatFixed(inShortUnit(metres, system), 0, '.')} ${LENGTH_UNITS[system].short}`;
 
 /** "85 m", "2.13 km", "48.2 km" or "344 km". */
 export function formatDistance(metres: number, system: UnitSystem, mark: DecimalMark): string {

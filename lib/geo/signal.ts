@@ -5,6 +5,8 @@ const CHECK_MS = 2000;
 const STALE_MS = 15_000;
 const SLOW_MS = 30_000;
 export const POOR_ACCURACY_M = 50;
+/** Below this, a receiver's own wander looks like movement. */
+export const STILL_MPS = 0.5;
 
 export type SignalStatus = 'waiting' | 'slow' | 'good' | 'poor' | 'stale' | 'approximate' | 'off' | 'failed';
 
