@@ -15,7 +15,8 @@ const AGREES: Record<string, (place: Place, row: Row) => boolean> = {
     const misses = [Number(easting) - Number(row.easting_m), Number(northing) - Number(row.northing_m)];
     return zone === row.utm_zone + row.hemisphere && misses.every((miss) => Math.abs(miss) <= 0.5);
   },
-  MGRS: (place, row) => gridReferencesOf(place)?.mgrs.replaceAll(' ', '') === (isPolar(row) ? undefined : row.mgrs),
+  MGRS: (place, row) =>
+    gridReferencesOf(place)?.mgrs.replaceAll(' ', '') === (isPolar(row) ? undefined : row.mgrs),
 };
 
 const check: Check = (folder) => {

@@ -13,7 +13,10 @@ const check: Check = (folder) => {
     distances.push(distanceM - Number(row.distance_m));
     if (row.initial_bearing_deg) bearings.push(wrap180(bearingDeg - Number(row.initial_bearing_deg)));
   }
-  const worstOf = (errors: number[]) => ({ measured: worst(errors), remark: `worst of ${errors.length} routes` });
+  const worstOf = (errors: number[]) => ({
+    measured: worst(errors),
+    remark: `worst of ${errors.length} routes`,
+  });
   return [
     { name: 'Distance to a point', limit: 0.001, unit: 'm', ...worstOf(distances) },
     { name: 'Bearing to a point', limit: 0.0001, unit: 'degrees', ...worstOf(bearings) },
