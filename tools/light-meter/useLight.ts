@@ -74,7 +74,7 @@ export function useLight(): Light {
   return {
     meter,
     camera: hasSensor ? null : camera,
-    lacksExposure,
+    lacksExposure: lacksExposure && isRunning,
     unit,
     setUnit: (chosen) => choose({ unit: chosen }),
   };
