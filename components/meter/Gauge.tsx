@@ -25,6 +25,7 @@ const POINTERS = {
 const GLIDE = { duration: 110, easing: Easing.linear };
 /** A smaller move looks smooth without the cost of animating it. */
 const GLIDES_FROM_DEG = 2.5;
+const SHOWS_FROM_DEG = 0.4;
 
 function Pointer({ meter: { live }, display, radius, at }: Props & { at: keyof typeof POINTERS }): ReactNode {
   const { tw, colours } = useLook();
@@ -36,7 +37,9 @@ function Pointer({ meter: { live }, display, radius, at }: Props & { at: keyof t
     const follow = (log: Log): void => {
       const logged = log[at];
       const next = angleOn(display.scale, logged === null ? 0 : display.convert(logged));
-      if (next !== aim) degrees.set(Math.abs(next - aim) < GLIDES_FROM_DEG ? next : withTiming(next, GLIDE));
+      const move = Math.abs(next - aim);
+      if (move < SHOWS_FROM_DEG) return;
+      degrees.set(move < GLIDES_FROM_DEG ? next : withTiming(next, GLIDE));
       aim = next;
     };
     follow(live.getState());

@@ -1,6 +1,6 @@
 import type { DecimalMark } from '@/lib/device/system';
 import { formatFixed, formatNumber } from '@/lib/numbers/format';
-import type { Detail, Reading } from '@/lib/records/entry';
+import { detailsFrom, type Detail, type Reading } from '@/lib/records/entry';
 import { roundTo } from '@/lib/rounding';
 
 import type { Log } from './log';
@@ -32,11 +32,11 @@ export const formatLevel = (display: Display, logged: number | null, mark: Decim
 export const formatMark = (value: number, mark: DecimalMark): string =>
   value >= 1000 ? `${value / 1000}k` : formatNumber(value, mark);
 
-export const statisticsOf = (log: Log, display: Display, mark: DecimalMark): Detail[] => [
-  { label: 'Minimum', value: formatLevel(display, log.minimum, mark) },
-  { label: 'Average', value: formatLevel(display, log.average, mark) },
-  { label: 'Maximum', value: formatLevel(display, log.maximum, mark) },
-];
+export const statisticsOf = (log: Log, display: Display, mark: DecimalMark): Record<string, string> => ({
+  Minimum: formatLevel(display, log.minimum, mark),
+  Average: formatLevel(display, log.average, mark),
+  Maximum: formatLevel(display, log.maximum, mark),
+});
 
 function formatSpan(seconds: number): string {
   const whole = Math.max(1, Math.round(seconds));
@@ -45,11 +45,11 @@ function formatSpan(seconds: number): string {
 
 export function readingOf(log: Log, display: Display, mark: DecimalMark, details: Detail[]): Reading | null {
   if (log.latest === null) return null;
-  const span = { label: 'Measured for', value: formatSpan(log.seconds) };
+  const summary = { ...statisticsOf(log, display, mark), 'Measured for': formatSpan(log.seconds) };
   return {
     headline: formatLevel(display, log.latest, mark),
     value: shownValue(display, log.latest),
     unit: display.unit,
-    details: [...statisticsOf(log, display, mark), span, ...details],
+    details: [...detailsFrom(summary), ...details],
   };
 }

@@ -13,18 +13,23 @@ import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import { readingOf, type Display } from '@/lib/meter/display';
+import type { Vector } from '@/lib/vector';
 
-import { axesOf, CHANGE, CHANGE_WORDS, FIELD, FIELD_WORDS } from './field';
+import { AXES, axisDetail, CHANGE, CHANGE_WORDS, FIELD, FIELD_WORDS } from './field';
 import { useField, type Field } from './useField';
 
-function Axes({ axes }: Pick<Field, 'axes'>): ReactNode {
+function Axis({ axes, axis }: Pick<Field, 'axes'> & { axis: keyof Vector }): ReactNode {
   const { tw } = useLook();
   const { mark } = useNumbers();
-  return axesOf(useStore(axes), mark).map(({ label, value }) => (
-    <Text key={label} kind="strong" tone="accentInk" centred tabular style={tw('flex-1')}>
-      {`${label}  ${value}`}
+  const text = useStore(axes, (field) => {
+    const { label, value } = axisDetail(field, axis, mark);
+    return `${label}  ${value}`;
+  });
+  return (
+    <Text kind="strong" tone="accentInk" centred tabular style={tw('flex-1')}>
+      {text}
     </Text>
-  ));
+  );
 }
 
 function Meaning({ field, display }: { field: Field; display: Display }): ReactNode {
@@ -41,7 +46,7 @@ function Meaning({ field, display }: { field: Field; display: Display }): ReactN
             Wave the phone in a figure of eight
           </Text>
         ) : (
-          <Axes axes={field.axes} />
+          AXES.map((axis) => <Axis key={axis} axes={field.axes} axis={axis} />)
         )}
       </View>
     </Verdict>
@@ -58,7 +63,7 @@ export function MagneticMeter(): ReactNode {
   useSaveButton(() =>
     readingOf(meter.live.getState(), display, mark, [
       { label: 'Reading', value: isFinding ? 'Change from the background' : 'Whole field' },
-      ...axesOf(field.axes.getState(), mark),
+      ...AXES.map((axis) => axisDetail(field.axes.getState(), axis, mark)),
     ]),
   );
 

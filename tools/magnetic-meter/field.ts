@@ -51,8 +51,9 @@ export const changeFrom = (background: number, field: Vector): number =>
 
 export const tickGapMs = (change: number): number => 70 + 1130 * Math.min(1, NOTICEABLE_UT / change);
 
-export const axesOf = (field: Vector | null, mark: DecimalMark): Detail[] =>
-  (['x', 'y', 'z'] as const).map((axis) => ({
-    label: axis.toUpperCase(),
-    value: formatLevel(FIELD, field && field[axis], mark),
-  }));
+export const AXES = ['x', 'y', 'z'] as const;
+
+export const axisDetail = (field: Vector | null, axis: keyof Vector, mark: DecimalMark): Detail => ({
+  label: axis.toUpperCase(),
+  value: formatLevel(FIELD, field && field[axis], mark),
+});

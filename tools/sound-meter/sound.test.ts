@@ -8,8 +8,7 @@ const NOMINAL = soundDisplay(94, false);
 const mapped = (blocks, change) => blocks.map((block) => ({ ...block, samples: block.samples.map(change) }));
 
 describe.each([false, true])('with A-weighting %s', (isWeighted) => {
-  const statistics = (...parts) =>
-    statisticsOf(logOf(parts.flat(), isWeighted), NOMINAL, '.').map(({ value }) => value);
+  const statistics = (...parts) => Object.values(statisticsOf(logOf(parts.flat(), isWeighted), NOMINAL, '.'));
   const steady = toneBlocks({ dbfs: -40, seconds: 0.6 });
 
   test.each([44_100, 48_000])('1 kHz at −20 dBFS reads 74 dB at %d Hz', (sampleRate) => {
