@@ -47,7 +47,7 @@ test('true north needs a place or a declination, and is labelled magnetic until 
   page,
   phone,
 }) => {
-  await page.clock.setFixedTime('2025-01-01T12:00:00Z');
+  await page.clock.setSystemTime('2025-01-01T12:00:00Z');
   await phone.open('/tools/compass', { missing: ['gyroscope'] });
   await phone.hold(facing(10));
   await phone.setFaulty('location', true);

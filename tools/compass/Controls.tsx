@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { useLook } from '@/context/look';
 
 import { NorthSheet } from './NorthSheet';
-import type { CompassState } from './useCompass';
+import { useHasHeading, type CompassState } from './useCompass';
 
 export function Controls({ compass }: { compass: CompassState }): ReactNode {
   const { tw } = useLook();
-  const { live, heading, north, locked, toggleLock } = compass;
-  const hasHeading = useStore(live, () => heading() !== null);
+  const { north, locked, toggleLock } = compass;
+  const hasHeading = useHasHeading(compass);
   const [choosesNorth, setChoosesNorth] = useState(false);
   const isLocked = locked !== null;
   return (

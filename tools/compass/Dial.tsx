@@ -9,7 +9,7 @@ import { useLook } from '@/context/look';
 
 import { turnTowards } from './course';
 import { DIAL_BOX, Rose } from './Rose';
-import { useShownHeading, type CompassState } from './useCompass';
+import { useHasHeading, useShownHeading, type CompassState } from './useCompass';
 
 const HUB_SHARE = 0.42;
 
@@ -48,12 +48,13 @@ function TurnHub({ size, compass, bearing }: Props & { bearing: number }): React
 export function Dial({ size, compass }: Props): ReactNode {
   const { tw, colours } = useLook();
   const { sensed, correction, locked } = compass;
+  const hasHeading = useHasHeading(compass);
   // Set at every sample and never tweened, so it cannot swing the long way round.
   const turned = useAnimatedStyle(() => ({
     transform: [{ rotate: `${(-sensed.get() - correction).toFixed(2)}deg` }],
   }));
   return (
-    <View style={tw('items-center justify-center overflow-hidden')}>
+    <View style={tw('items-center justify-center overflow-hidden', !hasHeading && 'opacity-30')}>
       <Animated.View aria-hidden testID="dial" style={turned}>
         <Rose size={size} locked={locked} />
       </Animated.View>

@@ -24,7 +24,7 @@ function statusOf(reading: MagneticReading | null): string {
   if (reading.isDisturbed) return DISTURBED;
   return reading.heading === null
     ? 'The field here gives no direction'
-    : `${POINTERS[reading.pointer]} is pointing`;
+    : `Pointing with the ${POINTERS[reading.pointer].toLowerCase()}`;
 }
 
 function Status({ compass }: Props): ReactNode {

@@ -33,7 +33,7 @@ export function Rose({ size, locked }: { size: number; locked: number | null }):
       <Path d={radialTicks(steps(30, 330, 30), 120, 134)} stroke={colours.ink} strokeWidth={2} />
       <Path d="M0 -135L7 -120H-7Z" fill={colours.accent} />
       {steps(0, 330, 30).map((angle) => (
-        <Numeral key={angle} {...onDial(angle, 108)} turn={angle} size={12} weight={500}>
+        <Numeral key={angle} {...onDial(angle, 108)} turn={angle} size={13} weight={500}>
           {angle}
         </Numeral>
       ))}
@@ -50,7 +50,7 @@ export function Rose({ size, locked }: { size: number; locked: number | null }):
         </Numeral>
       ))}
       {steps(45, 315, 90).map((angle) => (
-        <Numeral key={angle} {...onDial(angle, 78)} turn={angle} size={12} tone="quiet">
+        <Numeral key={angle} {...onDial(angle, 78)} turn={angle} size={13} tone="quiet">
           {cardinalOf(angle)}
         </Numeral>
       ))}

@@ -64,3 +64,6 @@ export function useCompass(): CompassState {
 
 /** Redraws its caller only when the whole degree changes. */
 export const useShownHeading = ({ live, heading }: CompassState): number | null => useStore(live, heading);
+
+export const useHasHeading = ({ live, heading }: CompassState): boolean =>
+  useStore(live, () => heading() !== null);

@@ -1,7 +1,7 @@
 import { add, magnitude, scale, subtract, ZERO_VECTOR, type Vector } from '@/lib/vector';
 
 import { afterTurn, axesFrom, toPhone, toWorld, type Axes } from './axes';
-import { FieldMemory } from './fields';
+import { FieldMemory, isNatural } from './fields';
 import type { Frame } from './frames';
 import { Kalman } from './kalman';
 import { NOISE } from './noise';
@@ -31,7 +31,8 @@ export class Attitude {
   }
 
   /** Starts again from a resting phone's plain reading, and doubts the bias as far as the gyroscope disagrees. */
-  settle({ force, field, rate }: Frame, followsField: boolean): void {
+  settle({ force, field, rate }: Frame): void {
+    const followsField = isNatural(magnitude(field)) || !isNatural(magnitude(this.fields.trusted.field));
     const axes = axesFrom(force, followsField ? field : this.axes.north) ?? this.axes;
     if (followsField) this.restart(axes, field);
     else this.level(axes);
@@ -101,10 +102,11 @@ export class Attitude {
   }
 
   private observeField(field: Vector, { seconds, turned }: Stretch, isResting: boolean): void {
-    const verdict = this.fields.meet(field, seconds);
+    const blur = (NOISE.fieldDelay * turned) / seconds;
+    const verdict = this.fields.meet(field, seconds, blur);
     if (verdict === 'stray') return;
     if (verdict === 'newly-trusted') this.forgetNorth();
-    const fromMoving = NOISE.fieldBend ** 2 / seconds + ((NOISE.fieldDelay * turned) / seconds) ** 2;
+    const fromMoving = NOISE.fieldBend ** 2 / seconds + blur ** 2;
     const variance = NOISE.fieldDirection ** 2 + (isResting ? 0 : fromMoving);
     // The field dips, so a tilt about north also swings its level part.
     const dip = -field.z / Math.max(1, Math.hypot(field.x, field.y));

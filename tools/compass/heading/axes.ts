@@ -3,7 +3,7 @@ import { clamp } from '@/lib/clamp';
 import { add, cross, dot, magnitude, scale, type Vector } from '@/lib/vector';
 
 /** The top edge points until it is this steep, and the rear camera has taken over by the second figure. */
-const HANDOVER_DEG = { from: 60, to: 80 };
+const HANDOVER_DEG = { from: 60, to: 70 };
 
 /** The world's directions as unit vectors in the phone's frame. North is magnetic. */
 export type Axes = { east: Vector; north: Vector; up: Vector };
@@ -47,11 +47,14 @@ export function afterTurn(axes: Axes, turn: Vector): Axes {
 }
 
 /** From 0, where the top edge points, to 1, where the rear camera does. */
-export function cameraShare({ up }: Axes): number {
+function cameraShare({ up }: Axes): number {
   const elevation = toDegrees(Math.asin(Math.min(1, Math.abs(up.y))));
   const share = clamp((elevation - HANDOVER_DEG.from) / (HANDOVER_DEG.to - HANDOVER_DEG.from), 0, 1);
   return share * share * (3 - 2 * share);
 }
+
+/** A steep top edge has only a short level part, so the camera outweighs it well before half way. */
+export const isCameraPointing = (axes: Axes): boolean => cameraShare(axes) > 0.3;
 
 /** Degrees clockwise from magnetic north. */
 export function headingOf(axes: Axes): number {

@@ -25,9 +25,10 @@ export class FieldMemory {
     this.known = [this.trusted];
   }
 
-  meet(field: Vector, seconds: number): 'trusted' | 'stray' | 'newly-trusted' {
+  /** `blur` is how far a fast turn may have smeared the field, in radians. */
+  meet(field: Vector, seconds: number, blur: number): 'trusted' | 'stray' | 'newly-trusted' {
     const matches = (other: Known): boolean =>
-      distance(field, other.field) < SAME_WITHIN * magnitude(other.field);
+      distance(field, other.field) < (SAME_WITHIN + blur) * magnitude(other.field);
     let met = this.known.find(matches);
     if (!met) {
       met = { field, seconds: 0 };

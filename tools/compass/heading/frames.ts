@@ -33,6 +33,7 @@ export function alignSensors(
     while (gyroscope.length > 0 && gyroscope[0].t <= reached) {
       const rate = gyroscope[0];
       gyroscope.shift();
+      if (rate.t < Math.max(accelerometer[0].t, magnetometer[0].t)) continue;
       onFrame({
         t: rate.t,
         rate,

@@ -1,8 +1,5 @@
-import { magnitude } from '@/lib/vector';
-
 import { Attitude } from './attitude';
 import { axesFrom, type Axes } from './axes';
-import { isNatural } from './fields';
 import type { Frame } from './frames';
 import { NOISE } from './noise';
 import { Stillness } from './stillness';
@@ -42,13 +39,15 @@ export class Fusion {
     this.stretch = new Stretch();
   }
 
+  /** Null while the plain reading is better, as it is for a still phone whose bias is not yet known. */
   axes(): Axes | null {
     const { chosen, stretch } = this;
-    return chosen ? stretch.carry(chosen.axes, chosen.bias) : axesFrom(stretch.force(), stretch.field());
+    if (chosen) return stretch.carry(chosen.axes, chosen.bias);
+    return this.hasMoved ? axesFrom(stretch.force(), stretch.field()) : null;
   }
 
   private begin(): void {
-    const axes = this.axes();
+    const axes = this.axes() ?? axesFrom(this.stillness.mean.force, this.stillness.mean.field);
     if (!axes) return;
     this.filters = NOISE.biases.map((spread) => new Attitude(axes, this.stretch.field(), spread));
     this.chosen = this.filters[0];
@@ -59,11 +58,7 @@ export class Fusion {
     const isResting = seconds >= REST_AFTER_S || !this.hasMoved;
     for (const filter of this.filters) {
       filter.advance(this.stretch, isResting && this.wasResting);
-      if (isResting && !this.wasResting)
-        filter.settle(
-          mean,
-          isNatural(magnitude(mean.field)) || !isNatural(magnitude(filter.fields.trusted.field)),
-        );
+      if (isResting && !this.wasResting) filter.settle(mean);
     }
     this.wasResting = isResting;
     const [trusting, wary] = this.filters;

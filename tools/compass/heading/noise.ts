@@ -2,7 +2,7 @@
 export const NOISE = {
   /** The first tilt and speed are those of a hand that may already be swinging. */
   firstTilt: 0.1,
-  firstSpeed: 0.1,
+  firstSpeed: 0.3,
   /** How far a hand's speed strays from its mean over a second, about 0.3 m/s, and a resting phone's. */
   handSpeed: 0.03,
   restingSpeed: 0.0005,
@@ -19,5 +19,5 @@ export const NOISE = {
   /** How far buildings bend the field over a second's walk. */
   fieldBend: 0.15,
   /** In seconds: how far the magnetometer may lag the gyroscope. */
-  fieldDelay: 0.02,
+  fieldDelay: 0.04,
 } as const;

@@ -50,7 +50,7 @@ test.each([
 });
 
 test('hands over from the top edge to the camera without a jump', () => {
-  const readings = steps(55, 90, 0.5).map((pitch) => read(record(() => ({ pitch, roll: 30 }), { to: 0 })));
+  const readings = steps(55, 90, 0.25).map((pitch) => read(record(() => ({ pitch, roll: 30 }), { to: 0 })));
   const jumps = readings.slice(1).map((reading, index) => miss(reading, readings[index].heading));
   expect(miss(readings.at(-1), readings[0].heading)).toBeCloseTo(30);
   expect(Math.max(...jumps)).toBeLessThan(2.5);

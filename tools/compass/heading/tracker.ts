@@ -2,7 +2,7 @@ import type { MotionSample } from '@/lib/device/sensors';
 import { smooth } from '@/lib/smoothing';
 import { magnitude, subtract, ZERO_VECTOR, type Vector } from '@/lib/vector';
 
-import { axesFrom, cameraShare, headingOf } from './axes';
+import { axesFrom, headingOf, isCameraPointing } from './axes';
 import { isNatural } from './fields';
 import { alignSensors, type Frame, type MotionSensor } from './frames';
 import { Fusion } from './fusion';
@@ -65,7 +65,7 @@ export function trackHeading(magneticBias: Vector = ZERO_VECTOR): HeadingTracker
       const strength = magnitude(field);
       return {
         heading: axes && headingOf(axes),
-        pointer: axes && cameraShare(axes) > 0.5 ? 'camera' : 'top',
+        pointer: axes && isCameraPointing(axes) ? 'camera' : 'top',
         strength,
         isDisturbed: !isNatural(strength),
       };
