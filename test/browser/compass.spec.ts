@@ -54,7 +54,7 @@ test('true north needs a place or a declination, and is labelled magnetic until 
   await press(page, 'North');
   await page.getByRole('radio', { name: 'True north' }).click();
   await press(page, 'Use my location');
-  await expect(page.getByText('Could not find where you are')).toBeVisible();
+  await expect(page.getByText('GPS stopped answering')).toBeVisible();
   await expect(page.getByTestId('north')).toHaveText('Magnetic north');
   await expect(page.getByTestId('readout')).toHaveText('10° N');
 
