@@ -5,6 +5,8 @@ export const TYPEFACES = {
   700: 'SpaceGrotesk-Bold',
 } as const;
 
+export const ICON_FONT = 'ionicons';
+
 export type TextKindSpec = {
   size: number;
   line: number;

@@ -3,7 +3,7 @@ import { create, type Style, type TailwindFn } from 'twrnc';
 
 import { BRAND_HUE, HUES, type Hue } from '@/constants/colours/accents';
 import { paletteFor, type Palette, type Scheme } from '@/constants/colours/palette';
-import { TYPEFACES } from '@/constants/typography';
+import { ICON_FONT, TYPEFACES } from '@/constants/typography';
 
 import { createRequiredContext } from './required';
 
@@ -32,7 +32,7 @@ function tailwindFor(scheme: Scheme): TailwindFn {
     const { accent, accentInk, accentGlow } = paletteFor(scheme, hue);
     Object.assign(colors, { [hue]: accent, [`${hue}Ink`]: accentInk, [`${hue}Glow`]: accentGlow });
   }
-  return create({ theme: { colors, fontFamily: TYPEFACES } });
+  return create({ theme: { colors, fontFamily: { ...TYPEFACES, icon: ICON_FONT } } });
 }
 
 const looks = cached((scheme: Scheme) => {

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -11,16 +10,17 @@ import { useRecords } from '@/context/records';
 import { favouritesOf, idsInOrder } from '@/lib/records/favourites';
 
 import { ReorderSheet } from './ReorderSheet';
+import { SortableFavourites } from './SortableFavourites';
 import { FavouriteTile } from './Tile';
 import { useColumns } from './TileGrid';
-
-const renderTile = ({ item }: { item: Tool }): ReactNode => <FavouriteTile tool={item} />;
 
 export function Favourites(): ReactNode {
   const { tw } = useLook();
   const { favourites } = useRecords();
   const columns = useColumns() * 2;
   const [isReordering, setIsReordering] = useState(false);
+  // Dragging brings the animation libraries with it, which the launch should not wait for.
+  const isPastFirstFrame = useDeferredValue(true, false);
   const tools = idsInOrder(useStore(favourites)).map(toolById);
   const reorder = (order: Tool[]): void =>
     void favourites.update(() => favouritesOf(order.map(({ id }) => id)));
@@ -39,17 +39,17 @@ export function Favourites(): ReactNode {
         )}
       </View>
       <View testID="favourites">
-        {tools.length === 0 ? (
-          <Text kind="caption">Star the tools you use most to keep them here.</Text>
+        {tools.length === 0 && <Text kind="caption">Star the tools you use most to keep them here.</Text>}
+        {isPastFirstFrame && tools.length > 1 ? (
+          <SortableFavourites tools={tools} columns={columns} onReorder={reorder} />
         ) : (
-          <Sortable.Grid
-            columns={columns}
-            columnGap={8}
-            rowGap={8}
-            data={tools}
-            renderItem={renderTile}
-            onDragEnd={({ data }) => reorder(data)}
-          />
+          <View style={tw('-m-1 flex-row flex-wrap')}>
+            {tools.map((tool) => (
+              <View key={tool.id} style={tw(`w-1/${columns} p-1`)}>
+                <FavouriteTile tool={tool} />
+              </View>
+            ))}
+          </View>
         )}
       </View>
       {isReordering && (

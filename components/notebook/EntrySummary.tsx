@@ -35,7 +35,7 @@ export function EntrySummary({ entry, children }: { entry: NotebookEntry; childr
       <View style={tw('flex-1 gap-0.5')}>
         <Text kind="heading" numberOfLines={2}>
           {equivalent ?? entry.headline}
-          {equivalent !== null && <Text kind="small" tone="quiet">{`  ${entry.headline}`}</Text>}
+          {equivalent !== null && <Text inline kind="small" tone="quiet">{`  ${entry.headline}`}</Text>}
         </Text>
         {entry.note !== '' && (
           <Text kind="small" numberOfLines={2}>

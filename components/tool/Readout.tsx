@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { Text, type TextProps } from '@/components/ui/Text';
-import { TEXT_KINDS } from '@/constants/typography';
 import { useLook } from '@/context/look';
 import { useCopy } from '@/hooks/useCopy';
 import { useSpokenReading } from '@/hooks/useSpokenReading';
@@ -34,11 +33,7 @@ export function Readout({ value, unit, kind = 'display', tone, children }: Props
         <Text kind={kind} tone={value === null ? 'quiet' : tone} centred tabular>
           {value ?? '–'}
           {unit ? (
-            <Text
-              kind="figure"
-              tone={tone === 'white' ? tone : 'quiet'}
-              style={tw(`leading-[${TEXT_KINDS[kind].line}px]`)}
-            >{` ${unit}`}</Text>
+            <Text inline kind="figure" tone={tone === 'white' ? tone : 'quiet'}>{` ${unit}`}</Text>
           ) : null}
         </Text>
       )}

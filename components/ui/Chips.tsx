@@ -1,5 +1,5 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useLook } from '@/context/look';
 
@@ -19,8 +19,12 @@ export function Chips<Value extends string | number>({
 }: ChoiceProps<Value> & { wrap?: boolean }): ReactNode {
   const { tw } = useLook();
   const scroller = useRef<ScrollView>(null);
-  const reveal = ({ nativeEvent }: LayoutChangeEvent): void =>
-    scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - PEEK), animated: false });
+  const starts = useRef(new Map<Value | null, number>());
+  const reveal = useCallback((chosen: Value | null, animated: boolean): void => {
+    const start = starts.current.get(chosen);
+    if (start !== undefined) scroller.current?.scrollTo({ x: Math.max(0, start - PEEK), animated });
+  }, []);
+  useEffect(() => reveal(value, true), [reveal, value]);
 
   const chips = (
     <View role="radiogroup" aria-label={label} style={tw('flex-row gap-2', wrap ? 'flex-wrap' : 'px-4')}>
@@ -33,7 +37,10 @@ export function Chips<Value extends string | number>({
           icon={option.icon}
           size="small"
           fill={option.value === value ? 'solid' : 'outline'}
-          onLayout={option.value === value ? reveal : undefined}
+          onLayout={({ nativeEvent }) => {
+            starts.current.set(option.value, nativeEvent.layout.x);
+            if (option.value === value) reveal(value, false);
+          }}
           onPress={() => onChange(option.value)}
         />
       ))}

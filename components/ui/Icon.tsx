@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ColourRole } from '@/constants/colours/palette';
@@ -11,14 +12,26 @@ type Props = { name: IconName; size?: number; tone?: ColourRole };
 const isDrawn = (name: IconName): name is keyof typeof DRAWN_ICONS => name in DRAWN_ICONS;
 
 export function Icon({ name, size = 20, tone = 'secondary' }: Props): ReactNode {
-  const colour = useLook().colours[tone];
-  if (!isDrawn(name)) return <Ionicons aria-hidden name={name} size={size} color={colour} />;
+  const { tw, colours } = useLook();
+  // The font is loaded at launch, so the library's own two wrappers round this Text would only cost time.
+  if (!isDrawn(name)) {
+    return (
+      <Text
+        aria-hidden
+        selectable={false}
+        allowFontScaling={false}
+        style={tw(`font-icon text-[${size}px] text-${tone}`)}
+      >
+        {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      </Text>
+    );
+  }
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path
         d={DRAWN_ICONS[name]}
         fill="none"
-        stroke={colour}
+        stroke={colours[tone]}
         strokeWidth={1.5}
         strokeLinecap="round"
         strokeLinejoin="round"

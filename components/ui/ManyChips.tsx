@@ -21,8 +21,7 @@ export function ManyChips<Value extends string>({
   return (
     <View style={tw('flex-row items-center gap-2')}>
       <View style={tw('-ml-4 flex-1 px-4')}>
-        {/* Mounting the row again scrolls the chip that was chosen in the sheet into sight. */}
-        <Chips key={String(showsAll)} {...choice} />
+        <Chips {...choice} />
       </View>
       <IconButton label={title} icon="grid-outline" onPress={() => setShowsAll(true)} />
       {showsAll && (

@@ -11,9 +11,21 @@ export type TextProps = NativeTextProps & {
   centred?: boolean;
   /** Digits of equal width, so that a changing number stands still. */
   tabular?: boolean;
+  /** Inside larger text, which a line height of its own would clip on a phone. */
+  inline?: boolean;
 };
 
-export function Text({ kind = 'body', tone, centred, tabular, style, ...rest }: TextProps): ReactNode {
+const INHERITED_LINE = { lineHeight: undefined };
+
+export function Text({
+  kind = 'body',
+  tone,
+  centred,
+  tabular,
+  inline,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const { tw } = useLook();
   const { size, line, weight, tone: usualTone, maxScale } = TEXT_KINDS[kind];
   const own = tw(
@@ -22,7 +34,9 @@ export function Text({ kind = 'body', tone, centred, tabular, style, ...rest }: 
     centred && 'text-center',
     tabular && 'tabular-nums',
   );
-  return <NativeText maxFontSizeMultiplier={maxScale} style={style ? [own, style] : own} {...rest} />;
+  return (
+    <NativeText maxFontSizeMultiplier={maxScale} style={[own, inline && INHERITED_LINE, style]} {...rest} />
+  );
 }
 
 /** Small spaced capitals over a group of things. Keep unit symbols out of it, as case matters to them. */

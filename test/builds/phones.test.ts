@@ -24,7 +24,7 @@ test('prebuild makes both projects, and only debug builds reach the network', ()
 });
 
 test.each(['android', 'ios'])('the %s bundle holds the real device and no stand-in', (platform) => {
-  const output = path.join(scratch, `${platform}-export`);
+  const output = `dist/${platform}`;
   // The Hermes compiler does not run on every machine.
   run('expo', 'export', '--platform', platform, '--source-maps', '--no-bytecode', '--output-dir', output);
   const map = readdirSync(output, { recursive: true }).find((file) => file.endsWith('.map'));

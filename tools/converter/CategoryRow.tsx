@@ -1,11 +1,7 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Chips';
-import { Sheet } from '@/components/ui/Sheet';
+import { ManyChips } from '@/components/ui/ManyChips';
 import type { IconName } from '@/constants/icons';
-import { useLook } from '@/context/look';
 import { CATEGORIES, type CategoryId } from '@/lib/units';
 
 const ICONS: Record<CategoryId, IconName> = {
@@ -34,54 +30,10 @@ const ICONS: Record<CategoryId, IconName> = {
 };
 
 const OPTIONS = CATEGORIES.map(({ id, name }) => ({ value: id, label: name, icon: ICONS[id] }));
-const CHIPS_IN_SIGHT = 4;
 
-type Props = {
+export function CategoryRow(props: {
   value: CategoryId;
-  /** False leaves out the chips beyond a phone's edge. */
-  isWhole: boolean;
   onChange: (category: CategoryId) => void;
-};
-
-export function CategoryRow({ value, isWhole, onChange }: Props): ReactNode {
-  const { tw } = useLook();
-  const [showsAll, setShowsAll] = useState(false);
-  // A category that was chosen elsewhere mounts the row again, which scrolls its chip into sight.
-  const [row, setRow] = useState({ key: 0, value });
-  if (row.value !== value) setRow({ key: row.key + 1, value });
-  const place = OPTIONS.findIndex((option) => option.value === value);
-
-  return (
-    <View style={tw('flex-row items-center gap-2')}>
-      <View style={tw('-ml-4 flex-1 px-4')}>
-        <Chips
-          key={row.key}
-          label="Category"
-          options={isWhole ? OPTIONS : OPTIONS.slice(0, place + CHIPS_IN_SIGHT)}
-          value={value}
-          onChange={(category) => {
-            setRow({ key: row.key, value: category });
-            onChange(category);
-          }}
-        />
-      </View>
-      <IconButton label="All categories" icon="grid-outline" onPress={() => setShowsAll(true)} />
-      {showsAll && (
-        <Sheet title="All categories" onClose={() => setShowsAll(false)}>
-          {(close) => (
-            <Chips
-              wrap
-              label="Category"
-              options={OPTIONS}
-              value={value}
-              onChange={(category) => {
-                onChange(category);
-                close();
-              }}
-            />
-          )}
-        </Sheet>
-      )}
-    </View>
-  );
+}): ReactNode {
+  return <ManyChips title="All categories" label="Category" options={OPTIONS} {...props} />;
 }

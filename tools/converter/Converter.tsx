@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { PageBody } from '@/components/ui/Page';
+import { useLook } from '@/context/look';
 
 import { CategoryRow } from './CategoryRow';
 import { EveryUnit } from './EveryUnit';
@@ -12,9 +13,10 @@ import { UnitSheet } from './UnitSheet';
 import { useRequest } from './useRequest';
 
 function Converter({ link }: { link: Link }): ReactNode {
+  const { tw } = useLook();
   const { request, settled, type, swap, chooseCategory, chooseUnit } = useRequest(link);
   const [picking, setPicking] = useState<Side | null>(null);
-  // Null in the first frame, which draws only the field, the result and the nearest chips.
+  // Null in the first frame, which draws only the field and the result.
   const listed = useDeferredValue<typeof settled | null>(settled, null);
 
   function pick(side: Side): void {
@@ -25,7 +27,9 @@ function Converter({ link }: { link: Link }): ReactNode {
   return (
     <>
       <PageBody>
-        <CategoryRow value={categoryOf(request.from)} isWhole={listed !== null} onChange={chooseCategory} />
+        <View style={tw('min-h-11')}>
+          {listed && <CategoryRow value={categoryOf(request.from)} onChange={chooseCategory} />}
+        </View>
         <PairCard request={request} onType={type} onSwap={swap} onPick={pick} />
         {listed && <EveryUnit request={listed} />}
       </PageBody>
