@@ -29,7 +29,7 @@ export function gridReferencesOf({ lat, lon }: Place): { utm: string; mgrs: stri
 }
 
 function placeIn(band: string | null, locate: () => Utm): Place | string {
-  const nowhere = 'That grid reference does not exist. Check its zone, letters and digits';
+  const nowhere = 'That grid reference cannot be placed. Check its zone, letters and digits';
   try {
     const { lat, lon } = locate().toLatLon();
     if (band === null) return { lat, lon };
