@@ -1,20 +1,32 @@
 import type { CameraView } from 'expo-camera';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { CameraFeedProps, CameraSession } from '@/lib/device/camera';
+import type { CameraFeedProps } from '@/lib/device/camera';
 
-import { nativeZoom, openSession } from './camera-session';
+import { type OpenCamera, openSession } from './camera-session';
 import { foreground } from './foreground';
 import { load } from './libraries';
 import { isIos } from './platform';
 import { bestEffort } from './tasks';
 
-function OneCamera({ facing, zoom, torch, exposure, onReady, onFault }: CameraFeedProps): ReactNode {
+const START_TIMEOUT_MS = 10_000;
+
+type Props = CameraFeedProps & { upright?: boolean };
+
+function OneCamera({ facing, zoom, torch, exposure, upright, onReady, onFault }: Props): ReactNode {
   const { CameraView: Preview } = load.camera();
   const view = useRef<CameraView>(null);
-  const opening = useRef<Promise<CameraSession>>(null);
-  const [session, setSession] = useState<CameraSession | null>(null);
+  const opening = useRef<Promise<OpenCamera>>(null);
+  const [session, setSession] = useState<OpenCamera | null>(null);
+
+  // Android waits without a word for a camera that is busy or disabled.
+  const giveUp = useEffectEvent(() => onFault(new Error('The camera did not start.')));
+  useEffect(() => {
+    if (session) return;
+    const timeout = setTimeout(() => giveUp(), START_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [session]);
 
   useEffect(() => {
     if (isIos) return;
@@ -45,7 +57,9 @@ function OneCamera({ facing, zoom, torch, exposure, onReady, onFault }: CameraFe
       facing={facing}
       // The front preview is mirrored already. This makes captures match it.
       mirror={facing === 'front'}
-      zoom={nativeZoom(zoom, session?.maxZoom ?? null)}
+      // With our patch, a capture turns with gravity only when this is set.
+      responsiveOrientationWhenOrientationLocked={upright}
+      zoom={session?.nativeZoom(zoom) ?? 0}
       // iOS can lose a torch setting that is made before the camera runs.
       enableTorch={torch && session !== null}
       // Our patch adds this property. Without the patch it is ignored.

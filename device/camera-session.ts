@@ -7,6 +7,8 @@ import { isIos } from './platform';
 import { createQueue } from './tasks';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
+/** An iPhone allows over 100×, which leaves a few dozen pixels across. */
+const MOST_USEFUL_ZOOM = 16;
 
 /** Android never answers a capture that it was not ready for. */
 function takePicture(view: CameraView, options: CameraPictureOptions): Promise<CameraCapturedPicture> {
@@ -43,18 +45,24 @@ type PatchedView = CameraView & {
   getLimitsAsync?: () => Promise<{ maxZoom: number; minExposure: number; maxExposure: number } | null>;
 };
 
-async function readLimits(view: PatchedView): Promise<Pick<CameraSession, 'maxZoom' | 'exposureRange'>> {
+/** `nativeZoom` gives the view's `zoom` prop that magnifies by `maxZoom ** zoom`. */
+export type OpenCamera = CameraSession & { nativeZoom: (zoom: number) => number };
+
+async function readLimits(view: PatchedView): Promise<Omit<OpenCamera, 'capture' | 'meter'>> {
   const limits = await view.getLimitsAsync?.();
-  if (!limits) return { maxZoom: null, exposureRange: null };
-  const { maxZoom, minExposure: min, maxExposure: max } = limits;
-  return { maxZoom, exposureRange: min < max ? { min, max } : null };
+  if (!limits) return { maxZoom: null, exposureRange: null, nativeZoom: (zoom) => zoom };
+  const { maxZoom: fullZoom, minExposure: min, maxExposure: max } = limits;
+  const maxZoom = Math.min(fullZoom, MOST_USEFUL_ZOOM);
+  const usedShare = fullZoom > maxZoom ? Math.log(maxZoom) / Math.log(fullZoom) : 1;
+  return {
+    maxZoom,
+    exposureRange: min < max ? { min, max } : null,
+    // iOS raises its full zoom to the power of the prop, but Android multiplies the two.
+    nativeZoom: (zoom) => (isIos ? zoom * usedShare : maxZoom ** zoom / fullZoom),
+  };
 }
 
-/** The `zoom` prop that magnifies by `maxZoom ** zoom`. iOS works that way, but Android multiplies the two. */
-export const nativeZoom = (zoom: number, maxZoom: number | null): number =>
-  isIos || maxZoom === null ? zoom : maxZoom ** (zoom - 1);
-
-export async function openSession(view: CameraView): Promise<CameraSession> {
+export async function openSession(view: CameraView): Promise<OpenCamera> {
   // iOS says that it is ready even without a camera.
   if (isIos && (await view.getAvailableLensesAsync()).length === 0)
     throw new Error('There is no such camera.');

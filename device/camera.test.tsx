@@ -5,7 +5,6 @@ import { cachedPicture } from '@/test/native/files';
 
 import { CameraView } from 'expo-camera';
 
-import { nativeZoom } from './camera-session';
 import { cameraTorch } from './camera-torch';
 import { CameraFeed } from './CameraFeed';
 
@@ -54,9 +53,34 @@ describe('camera', () => {
     expect(onReady).not.toHaveBeenCalled();
   });
 
-  test('zoom is geometric on both platforms', () => {
-    const magnification = (prop) => (onIos ? 16 ** prop : Math.max(1, prop * 16));
-    expect([0, 0.5, 1].map((zoom) => magnification(nativeZoom(zoom, 16)))).toEqual([1, 4, 16]);
+  test('a camera that never starts is a fault, but one that has started never times out', async () => {
+    await startSession();
+    jest.advanceTimersByTime(60_000);
+    expect(onFault).not.toHaveBeenCalled();
+    screen.rerender(feed({ facing: 'front' }));
+    jest.advanceTimersByTime(60_000);
+    expect(onFault).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    [1, [1, 1, 1]],
+    [9, [1, 3, 9]],
+    [189, [1, 4, 16]],
+  ])('a camera that allows %d× zooms through %j', async (maxZoom, expected) => {
+    native.cameraView.getLimits.mockResolvedValueOnce({ maxZoom, minExposure: 0, maxExposure: 0 });
+    expect((await startSession()).maxZoom).toBe(expected[2]);
+    const magnifications = [0, 0.5, 1].map((zoom) => {
+      screen.rerender(feed({ zoom }));
+      return onIos ? maxZoom ** view().zoom : Math.max(1, view().zoom * maxZoom);
+    });
+    expect(magnifications).toEqual(expected.map((times) => expect.closeTo(times)));
+  });
+
+  test('captures turn with gravity only when asked to', () => {
+    render(feed());
+    expect(view().responsiveOrientationWhenOrientationLocked).toBeFalsy();
+    screen.rerender(feed({ upright: true }));
+    expect(view().responsiveOrientationWhenOrientationLocked).toBe(true);
   });
 
   test('reports its limits, and passes zoom and exposure on', async () => {
