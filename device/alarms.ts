@@ -1,4 +1,4 @@
-import { type PermissionResponse, PermissionStatus } from 'expo';
+import type { PermissionResponse } from 'expo';
 import * as Notifications from 'expo-notifications';
 
 import type { Alarm, Alarms } from '@/lib/device/alarms';
@@ -36,14 +36,6 @@ async function createChannel(): Promise<void> {
 export async function requestAlarmPermission(): Promise<PermissionResponse> {
   if (!isIos) await createChannel();
   return Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-}
-
-/** Android 13 says "denied" even before it has asked. Asking creates the channel, which tells the two apart. */
-export async function checkAlarmPermission(): Promise<PermissionResponse> {
-  const answer = await Notifications.getPermissionsAsync();
-  if (isIos || answer.granted || !answer.canAskAgain) return answer;
-  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel ? answer : { ...answer, status: PermissionStatus.UNDETERMINED };
 }
 
 async function schedule({ id, at, title, body }: Alarm): Promise<void> {

@@ -60,20 +60,21 @@ describe('permissions', () => {
     ['microphone', native.audio, 'RecordingPermissionsAsync'],
     ['location', native.location, 'ForegroundPermissionsAsync'],
     ['notifications', native.notificationPermission, 'PermissionsAsync'],
-  ])('%s is checked without asking, and can be refused', async (permission, module, method) => {
-    module[`get${method}`].mockResolvedValueOnce({
-      status: 'undetermined',
-      granted: false,
-      canAskAgain: true,
-    });
-    expect(await phone.permissions.check(permission)).toBe('unasked');
+  ])('%s is denied only once refused, or when the phone will not ask', async (permission, module, method) => {
+    const refusal = { status: 'denied', granted: false, canAskAgain: !onIos };
+    const check = (answer) => {
+      module[`get${method}`].mockResolvedValueOnce(answer);
+      return phone.permissions.check(permission);
+    };
+    expect(await check({ status: 'undetermined', granted: false, canAskAgain: true })).toBe('unasked');
+    expect(await check({ ...refusal, canAskAgain: false })).toBe('denied');
+    // On Android, a lapsed "Only this time" and a fresh install's notifications both look like this.
+    expect(await check(refusal)).toBe(onIos ? 'denied' : 'unasked');
     expect(module[`request${method}`]).not.toHaveBeenCalled();
-    module[`request${method}`].mockResolvedValueOnce({
-      status: 'denied',
-      granted: false,
-      canAskAgain: !onIos,
-    });
+
+    module[`request${method}`].mockResolvedValueOnce(refusal);
     expect(await phone.permissions.request(permission)).toBe('denied');
+    expect(await check(refusal)).toBe('denied');
   });
 
   test('motion can be refused only on iOS', async () => {
@@ -84,17 +85,11 @@ describe('permissions', () => {
   });
 
   if (!onIos) {
-    test('a fresh Android 13 install has not refused notifications, and gets its channel first', async () => {
-      const { getPermissionsAsync, requestPermissionsAsync } = native.notificationPermission;
-      const off = { status: 'denied', granted: false, canAskAgain: true };
-      getPermissionsAsync.mockResolvedValueOnce(off).mockResolvedValueOnce(off);
-      expect(await phone.permissions.check('notifications')).toBe('unasked');
+    test('the channel exists before notifications are asked for', async () => {
       await phone.permissions.request('notifications');
       expect(turnOf(native.channels.setNotificationChannelAsync)).toBeLessThan(
-        turnOf(requestPermissionsAsync),
+        turnOf(native.notificationPermission.requestPermissionsAsync),
       );
-      native.channels.getNotificationChannelAsync.mockResolvedValueOnce({ id: 'timers' });
-      expect(await phone.permissions.check('notifications')).toBe('denied');
     });
   }
 });

@@ -79,7 +79,6 @@ export const native = {
   notificationPermission: fakeModule('ExpoNotificationPermissionsModule', permission()),
   channels: fakeModule('ExpoNotificationChannelManager', {
     setNotificationChannelAsync: resolving(),
-    getNotificationChannelAsync: resolving(null),
   }),
   scheduler: fakeModule('ExpoNotificationScheduler', {
     scheduleNotificationAsync: resolving(),
