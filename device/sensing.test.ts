@@ -47,6 +47,17 @@ describe('sensors', () => {
     expect(sampleOf(sensors.barometer, sendPressure)).toEqual({ hPa: 1013.25, t: 5 });
   });
 
+  if (onIos) {
+    test('a sample that was overtaken is dropped', () => {
+      const times = [];
+      const stop = sensors.accelerometer.listen(({ t }) => times.push(t));
+      for (const timestamp of [1, 1.04, 1.02, 1.06])
+        native.accelerometer.emit('accelerometerDidUpdate', { x: 0, y: 0, z: -1, timestamp });
+      stop();
+      expect(times).toEqual([1, 1.04, 1.06]);
+    });
+  }
+
   test('a sensor runs until its last listener stops', () => {
     const onSample = jest.fn();
     const stops = [sensors.accelerometer.listen(onSample), sensors.accelerometer.listen(onSample)];

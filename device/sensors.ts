@@ -23,16 +23,20 @@ const PRESSURE_INTERVAL_MS = 200;
 // Light is reported only on change, so a dropped event would leave a stale value for good.
 const LIGHT_INTERVAL_MS = 0;
 
-function streamFrom<Raw, Sample>(
+function streamFrom<Raw, Sample extends { t: number }>(
   sensor: DeviceSensor<Raw>,
   intervalMs: number,
   read: (raw: Raw) => Sample | null,
 ): Stream<Sample> {
   return createStream(({ emit }) => {
+    let latest = -Infinity;
     sensor.setUpdateInterval(intervalMs);
     const subscription = sensor.addListener((raw) => {
       const sample = read(raw);
-      if (sample) emit(sample);
+      // iOS sends from a concurrent queue, where a sample can be overtaken and so turn a filter's time back.
+      if (!sample || (isIos && sample.t < latest)) return;
+      latest = sample.t;
+      emit(sample);
     });
     return () => subscription.remove();
   });
