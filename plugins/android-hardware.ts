@@ -29,6 +29,16 @@ const withExactAlarmsOnAndroid12: ConfigPlugin = (config) =>
     return mod;
   });
 
+/** Android 16 ignores "portrait" on tablets and open foldables, which would turn the screen but not the sensors' axes. */
+const withPortraitOnLargeScreens: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const name = 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY';
+    Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults), {
+      property: [{ $: { 'android:name': name, 'android:value': 'true' } }],
+    });
+    return mod;
+  });
+
 const withRoomForRecords: ConfigPlugin = (config) =>
   withGradleProperties(config, (mod) => {
     mod.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
@@ -40,6 +50,11 @@ const withRoomForRecords: ConfigPlugin = (config) =>
   });
 
 const withAndroidHardware: ConfigPlugin = (config) =>
-  withPlugins(config, [withOptionalHardware, withExactAlarmsOnAndroid12, withRoomForRecords]);
+  withPlugins(config, [
+    withOptionalHardware,
+    withExactAlarmsOnAndroid12,
+    withPortraitOnLargeScreens,
+    withRoomForRecords,
+  ]);
 
 export default withAndroidHardware;

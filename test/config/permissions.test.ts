@@ -10,13 +10,13 @@ const ANDROID_PERMISSIONS = {
   ACCESS_FINE_LOCATION: 'GPS, altimeter, map and true north',
   CAMERA: 'Magnifier, mirror, inspection camera, text reader, protractor and light meter',
   HIGH_SAMPLING_RATE_SENSORS: 'Without it, expo-sensors reads at 5 Hz',
-  MODIFY_AUDIO_SETTINGS: 'expo-audio sets the audio mode before it plays',
   POST_NOTIFICATIONS: 'A timer that ends in the background',
   RECEIVE_BOOT_COMPLETED: 'Timers outlast a restart of the phone',
   RECORD_AUDIO: 'Sound meter',
   SCHEDULE_EXACT_ALARM: 'Timers ring on time on Android 12',
   USE_EXACT_ALARM: 'Timers ring on time from Android 13',
   VIBRATE: 'Haptics',
+  WAKE_LOCK: 'The player inside expo-audio holds one while it sounds',
 };
 
 const IOS_PERMISSIONS = {
@@ -94,6 +94,29 @@ describe('Android', () => {
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
     expect(service.filter((each) => each.$['tools:node'] !== 'remove')).toEqual([]);
+  });
+
+  test('a beep cannot put a call on the loudspeaker, as expo-audio tries to when its mode is set', () => {
+    expect(blocked).toContain('MODIFY_AUDIO_SETTINGS');
+  });
+
+  test("Google's libraries have no backend to queue usage metrics for", () => {
+    expect(manifest.application[0].service).toContainEqual({
+      $: { 'android:name': expect.stringMatching(/\.TransportBackendDiscovery$/), 'tools:node': 'remove' },
+    });
+  });
+
+  test('large screens stay in portrait too, as the sensors do not turn with them', () => {
+    const [{ activity, property }] = manifest.application;
+    expect(activity[0].$['android:screenOrientation']).toBe('portrait');
+    expect(property).toEqual([
+      {
+        $: {
+          'android:name': expect.stringMatching(/_ALLOW_RESTRICTED_RESIZABILITY$/),
+          'android:value': 'true',
+        },
+      },
+    ]);
   });
 
   test('the database has room for the largest notebook, and barcode scanning is left out', () => {
