@@ -8,6 +8,11 @@ const untranspiled = [
   'geodesy',
 ];
 
+const withoutBabel = [
+  'react-native-(reanimated|gesture-handler|screens|sortables|svg)/(src|lib)',
+  'expo-[a-z-]+/build',
+];
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
@@ -22,6 +27,12 @@ const onPlatform = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: {
+    [`/node_modules/(${withoutBabel.join('|')})/.+\\.[jt]sx?$`]: [
+      '<rootDir>/test/esbuild-transformer.js',
+      { platform },
+    ],
+  },
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/device/**/*.test.ts', '<rootDir>/**/*.test.tsx'],
 });
