@@ -11,6 +11,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Stage } from '@/components/ui/Stage';
 import { TOOL_IDS } from '@/constants/catalogue';
 import { phone } from '@/device';
+import { cameraTorch } from '@/device/camera-torch';
 
 const TOOLS = {
   'bubble-level': { holds: ['accelerometer'], shows: /5,0°/ },
@@ -19,7 +20,7 @@ const TOOLS = {
   'magnetic-meter': { holds: ['magnetometer'], shows: /50,0\s*µT/ },
   'light-meter': { holds: [onIos ? 'camera' : 'light'], shows: /500\s*lx/ },
   flashlight: { holds: ['torch'], startedBy: 'Turn on' },
-  magnifier: { holds: ['camera'], shows: /\d×/ },
+  magnifier: { holds: ['camera'], shows: /2,5×/ },
   mirror: { holds: ['camera'] },
   'inspection-camera': { holds: ['camera'] },
   'text-reader': { holds: ['camera'] },
@@ -114,4 +115,14 @@ test('a timer is heard over the sound meter, and so is the metronome after it', 
   await openAndUse('metronome');
   expect(held()).toEqual(['speaker']);
   expect(session).toMatchObject(audible);
+});
+
+test('without our module the flashlight works through the camera, and stays out on return', async () => {
+  await launchApp({ ...phone, torch: cameraTorch });
+  await openAndUse('flashlight');
+  expect(nativeCamera().props.enableTorch).toBe(true);
+  expect(await heldAfter(() => setAppState('background'))).toEqual([]);
+  await heldAfter(() => setAppState('active'));
+  await act(async () => nativeCamera().props.onCameraReady());
+  expect(nativeCamera().props.enableTorch).toBe(false);
 });
