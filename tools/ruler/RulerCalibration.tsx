@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useMovable } from '@/components/drag/useMovable';
+import { GuidedCalibration } from '@/components/tool/GuidedCalibration';
+import { NumberField } from '@/components/ui/NumberField';
+import { Segments } from '@/components/ui/Segments';
+import { useLook } from '@/context/look';
+import { useSetting } from '@/context/records';
+import { useCalibration } from '@/hooks/useCalibration';
+import { useNumbers } from '@/hooks/useNumbers';
+import type { CalibrationOutcome } from '@/lib/records/calibration';
+import { convert } from '@/lib/units';
+
+import { BankCard } from './BankCard';
+import { Blade } from './Blade';
+import { MarkerNudgers } from './MarkerNudgers';
+import { bothOnRule, FIRST_MARKERS, gapOf, ruleOf, type Markers } from './markers';
+import { BANK_CARD_MM, calibrateRuler, mmPerPointOn } from './scale';
+import { USUAL_UNIT } from './units';
+import { useScreen } from './useScreen';
+
+const METHODS = [
+  { value: 'card', label: 'Bank card' },
+  { value: 'typed', label: 'Known length' },
+] as const;
+
+const STEPS = {
+  card: ['Lay a card’s short edge on the ticks.', 'Drag A and B to its sides, and save.'],
+  typed: ['Type the length of something flat.', 'Drag A and B to its ends, and save.'],
+};
+
+/** About as much of the window as can be in sight at once. */
+const RULE_SHARE = 0.75;
+
+export function RulerCalibration(): ReactNode {
+  const { tw } = useLook();
+  const { read, mark } = useNumbers();
+  const [system] = useSetting('unitSystem');
+  const { corrections } = useCalibration('ruler');
+  const screen = useScreen();
+  const height = Math.round(useWindowDimensions().height * RULE_SHARE);
+  const rule = ruleOf(USUAL_UNIT[system], height, mmPerPointOn(screen, corrections));
+
+  const [method, setMethod] = useState<keyof typeof STEPS>('card');
+  const [text, setText] = useState('');
+  const [placed, setPlaced] = useState<Markers | null>(null);
+  const markers = useMovable(bothOnRule(FIRST_MARKERS, rule), setPlaced);
+
+  const unit = method === 'typed' && system === 'imperial' ? 'in' : 'mm';
+  const typed = read(text, { unit, sign: 'positive' });
+
+  function findOutcome(): CalibrationOutcome | null {
+    const known = method === 'card' ? BANK_CARD_MM.short : typed.kind === 'value' && typed.value;
+    if (!placed || !known) return null;
+    return calibrateRuler(
+      { known, read: convert(gapOf(placed), 'mm', unit), unit },
+      screen,
+      corrections,
+      mark,
+    );
+  }
+
+  return (
+    <GuidedCalibration
+      storedAs="ruler"
+      methods={<Segments label="Reference" options={METHODS} value={method} onChange={setMethod} />}
+      steps={STEPS[method]}
+      currentStep={(method === 'card' ? placed : typed.kind === 'value') ? 1 : 0}
+      outcome={findOutcome()}
+    >
+      <View style={tw('-ml-4 flex-row gap-3')}>
+        <Blade rule={rule} markers={markers} />
+        <View style={tw('max-w-80 flex-1 gap-4')}>
+          {method === 'card' ? (
+            <BankCard />
+          ) : (
+            <NumberField
+              label="True length"
+              suffix={unit}
+              hint="The longer, the better"
+              value={text}
+              amount={typed}
+              onChangeText={setText}
+            />
+          )}
+          <MarkerNudgers rule={rule} markers={markers} />
+        </View>
+      </View>
+    </GuidedCalibration>
+  );
+}
