@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FreezeRow, SideSwitch, TorchSwitch } from '@/components/camera/CameraButtons';
+import { useCamera } from '@/components/camera/useCamera';
+import { useTorchSwitch } from '@/components/camera/useTorchSwitch';
+import { Viewfinder } from '@/components/camera/Viewfinder';
+import { Handle } from '@/components/drag/Handle';
+import { useMovable, type Movable } from '@/components/drag/useMovable';
+import { Stage, type Size } from '@/components/ui/Stage';
+import { useLook } from '@/context/look';
+
+import { AngleReadout } from './AngleReadout';
+import { ArmHandles, Arms, Wedge } from './Arms';
+import { dragVertex, FIRST_FIGURE, vertexOf, type Figure } from './geometry';
+import { Nudgers } from './Nudgers';
+
+function Overlay({ figure, width, height }: Size & { figure: Movable<Figure> }): ReactNode {
+  const { tw } = useLook();
+  const board = { width, height, reach: Math.max(width, height) / 2 };
+  return (
+    <>
+      <Wedge figure={figure} board={board} radius={72} />
+      <Arms figure={figure} board={board} length={Math.ceil(Math.hypot(width, height))} />
+      <Handle
+        by={figure}
+        poseOf={(now) => vertexOf(now, board)}
+        dragged={(from, shift) => dragVertex(from, shift, board)}
+      >
+        {/* A ring, so that the corner shows through it. */}
+        <View
+          accessible
+          role="img"
+          aria-label="Vertex ring"
+          testID="vertex"
+          style={tw('flex-1 rounded-full border border-card')}
+        >
+          <View style={tw('flex-1 rounded-full border-[3px] border-accent')} />
+        </View>
+      </Handle>
+      <ArmHandles figure={figure} board={board} />
+    </>
+  );
+}
+
+export function OverCamera(): ReactNode {
+  const { tw } = useLook();
+  const camera = useCamera();
+  const figure = useMovable(FIRST_FIGURE);
+  const [torch, setTorch] = useTorchSwitch();
+  const [movesVertex, setMovesVertex] = useState(false);
+  const isBlank = !camera.session && !camera.frozen;
+  return (
+    <>
+      <Viewfinder camera={camera} torch={torch}>
+        <Stage>{(size) => <Overlay figure={figure} {...size} />}</Stage>
+      </Viewfinder>
+      <AngleReadout figure={figure} mode="camera" isBlank={isBlank} pictureUri={camera.frozen?.uri} />
+      <Nudgers figure={figure} movesVertex={movesVertex} disabled={isBlank} />
+      <View style={tw('flex-row gap-2')}>
+        <SideSwitch label="Vertex" icon="move-outline" isOn={movesVertex} onChange={setMovesVertex} />
+        <View style={tw('flex-1')}>
+          <FreezeRow camera={camera}>
+            <TorchSwitch isOn={torch} onChange={setTorch} />
+          </FreezeRow>
+        </View>
+      </View>
+    </>
+  );
+}

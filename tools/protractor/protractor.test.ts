@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+
+import { dragArm, dragVertex, handleOf, wedgeOf } from './geometry';
+import { readAngle } from './reading';
+
+const BOARD = { width: 328, height: 240, reach: 164 };
+const within = (min, max) => fc.double({ min, max, noNaN: true });
+const figures = fc.record({ a: within(0, 360), b: within(0, 360), x: within(-1, 1), y: within(-1, 1) });
+
+test.each([
+  [90, 30, { start: 30, sweep: 60 }],
+  [350, 10, { start: 350, sweep: 20 }],
+  [10, 200, { start: 200, sweep: 170 }],
+  [45, 45, { start: 45, sweep: 0 }],
+])('arms at %d° and %d° enclose the smaller angle', (a, b, wedge) => {
+  expect(wedgeOf({ a, b })).toEqual(wedge);
+});
+
+test.each([
+  [90, 'screen', '90.0°', '45.0°'],
+  [120, 'screen', '60.0°', '30.0°'],
+  [135, 'camera', '45.0°', '22.5°'],
+  [45, 'tilt', '135.0°', '22.5°'],
+])('%d° by %s has the supplement %s and the saw setting %s', (degrees, mode, supplement, mitre) => {
+  expect(readAngle(degrees, mode, '.')).toMatchObject({ supplement, mitre });
+});
+
+test('a handle never leaves the picture, and taking hold of it turns nothing', () => {
+  fc.assert(
+    fc.property(figures, fc.constantFrom('a', 'b'), (figure, arm) => {
+      const { x, y } = handleOf(figure, arm, BOARD);
+      expect(Math.abs(x) + 22).toBeLessThan(BOARD.width / 2 + 1e-6);
+      expect(Math.abs(y) + 22).toBeLessThan(BOARD.height / 2 + 1e-6);
+      const held = dragArm(figure, arm, { x: 0, y: 0 }, BOARD)[arm];
+      expect(wedgeOf({ a: figure[arm], b: held }).sweep).toBeCloseTo(0, 6);
+    }),
+  );
+});
+
+test('the vertex stops short of the edges', () => {
+  expect(dragVertex({ x: 0, y: 0 }, { x: 900, y: -900 }, BOARD)).toEqual({ x: 1, y: -1 });
+});
