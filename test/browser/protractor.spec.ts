@@ -1,0 +1,68 @@
+import { drag, middleOf } from './drag';
+import { expect, test } from './harness';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const choose = (page, name) => page.getByRole('radio', { name }).click();
+const aim = (page, arm, vertex, right, up) =>
+  drag(page.getByTestId(`arm-${arm}`), () => ({ x: vertex.x + right, y: vertex.y - up }));
+const tipped = (degrees) => ({
+  accelerometer: { x: 0, y: Math.sin((degrees * Math.PI) / 180), z: Math.cos((degrees * Math.PI) / 180) },
+});
+
+async function expectAngles(page, angle, supplement, mitre) {
+  await expect(page.getByTestId('readout')).toHaveText(angle);
+  await expect(page.getByRole('main')).toContainText(`Supplement${supplement}Mitre saw${mitre}`);
+}
+
+test('with the camera refused, the arms and tilt still measure', async ({ page, phone }) => {
+  await phone.open('/tools/protractor', { denied: ['camera'] });
+  await choose(page, 'Camera');
+  await expect(button(page, 'Open settings')).toBeVisible();
+  await expectAngles(page, '–', '–', '–');
+
+  await choose(page, 'On screen');
+  const vertex = await middleOf(page.getByTestId('dial'));
+  // The larger acute angle of a 3-4-5 triangle is 53.13°.
+  await aim(page, 'b', vertex, 90, 120);
+  await expect(page.getByTestId('readout')).toHaveText('53.1°');
+  await aim(page, 'a', vertex, -100, 0);
+  await button(page, 'Turn B clockwise').click();
+  await expectAngles(page, '127.0°', '53.0°', '26.5°');
+
+  await choose(page, 'Tilt');
+  await button(page, 'Set first surface').click();
+  await phone.hold(tipped(-10));
+  await phone.hold(tipped(35));
+  await expectAngles(page, '45.0°', '135.0°', '22.5°');
+  await phone.hold(tipped(110));
+  await expectAngles(page, '120.0°', '60.0°', '60.0°');
+  await button(page, 'Hold').click();
+  await expect.poll(() => phone.inUse()).toEqual(['keep-awake']);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved to notebook')).toBeVisible();
+  await phone.open('/notebook');
+  await expect(page.getByTestId('entry')).toContainText('120.0°');
+});
+
+test('the vertex and arms are dragged over a live, then a frozen picture', async ({ page, phone }) => {
+  await phone.open('/tools/protractor');
+  await choose(page, 'Camera');
+  const vertex = { x: 120, y: 420 };
+  await drag(page.getByTestId('vertex'), () => vertex);
+  await aim(page, 'b', vertex, 0, 150);
+  await expectAngles(page, '90.0°', '90.0°', '45.0°');
+
+  await button(page, 'Freeze').click();
+  await expect.poll(() => phone.inUse()).toEqual(['keep-awake']);
+  await aim(page, 'a', vertex, 100, -100);
+  await expectAngles(page, '135.0°', '45.0°', '22.5°');
+
+  await page.getByRole('switch', { name: 'Vertex' }).click();
+  await button(page, 'Move vertex right').click();
+  await expect.poll(async () => (await middleOf(page.getByTestId('vertex'))).x).toBeCloseTo(121, 0);
+
+  await button(page, 'Save').click();
+  await expect.poll(() => phone.keptPictures()).toHaveLength(1);
+  await choose(page, 'On screen');
+  await expect.poll(() => phone.temporaryPictures()).toEqual([]);
+});
