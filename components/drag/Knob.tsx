@@ -9,10 +9,12 @@ import { STRIDE, type Nudging } from './Nudger';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+export type Spoken = { now: number; max: number; text: string };
+
 type Props<Value> = Nudging<Value> & {
   label: string;
   testID: string;
-  spokenOf: (value: Value) => { now: number; max: number; text: string };
+  spokenOf: (value: Value) => Spoken;
 };
 
 /** The lettered face of a `Handle`. To a screen reader it is a slider. */

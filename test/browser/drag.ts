@@ -13,5 +13,7 @@ export async function drag(locator, destination) {
   await mouse.move(from.x, from.y);
   await mouse.down();
   await mouse.move(to.x, to.y, { steps: 3 });
+  // On the web, Gesture Handler skips a move that crosses the handle's edge, so come to rest as a hand does.
+  await mouse.move(to.x, to.y, { steps: 3 });
   await mouse.up();
 }

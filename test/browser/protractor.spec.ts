@@ -26,7 +26,7 @@ test('with the camera refused, the arms and tilt still measure', async ({ page, 
   await aim(page, 'b', vertex, 90, 120);
   await expect(page.getByTestId('readout')).toHaveText('53.1°');
   await aim(page, 'a', vertex, -100, 0);
-  await button(page, 'Turn B clockwise').click();
+  await button(page, 'Open arm B').click();
   await expectAngles(page, '127.0°', '53.0°', '26.5°');
 
   await choose(page, 'Tilt');

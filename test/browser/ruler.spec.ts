@@ -68,6 +68,8 @@ test('markers are dragged, crossed, nudged, remembered and saved', async ({ page
   await phone.restart();
   await expect(readout).toHaveText('2 7/16 in');
 
+  await slide(page, 'A', -300);
+  await expect(readout).toHaveText('1/16 in');
   await button(page, 'Move A up').hover();
   await page.mouse.down();
   await expect(readout).toHaveText('0 in');

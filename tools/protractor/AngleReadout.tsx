@@ -39,7 +39,7 @@ export function AngleReadout({ figure, mode, isBlank, pictureUri }: Props): Reac
   );
 
   return (
-    <Card tinted style={tw('flex-row items-center gap-0 py-1.5 pl-0 pr-3')}>
+    <Card tinted style={tw('flex-row items-center gap-0 py-1.5 pl-0 pr-4')}>
       <View style={tw('flex-1')}>
         <Readout value={reading && reading.angle} />
       </View>

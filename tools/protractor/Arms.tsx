@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Handle } from '@/components/drag/Handle';
-import { Knob } from '@/components/drag/Knob';
+import { Knob, type Spoken } from '@/components/drag/Knob';
 import { Moved } from '@/components/drag/Moved';
 import type { Movable } from '@/components/drag/useMovable';
 import { useLook } from '@/context/look';
@@ -66,6 +66,10 @@ export function Arms({ figure, board, length }: Props & { length: number }): Rea
 
 export function ArmHandles({ figure, board }: Props): ReactNode {
   const { fixed } = useNumbers();
+  const spokenOf = (at: Figure): Spoken => {
+    const { sweep } = wedgeOf(at);
+    return { now: sweep, max: 180, text: `${fixed(sweep, 1)}°` };
+  };
   return ARM_NAMES.map((arm) => (
     <Handle
       key={arm}
@@ -79,11 +83,7 @@ export function ArmHandles({ figure, board }: Props): ReactNode {
         letter={arm.toUpperCase()}
         label={`Arm ${arm.toUpperCase()}`}
         testID={`arm-${arm}`}
-        spokenOf={(now) => ({
-          now: now[arm],
-          max: 360,
-          text: `${fixed(wedgeOf(now).sweep, 1)}° from the other arm`,
-        })}
+        spokenOf={spokenOf}
       />
     </Handle>
   ));

@@ -12,8 +12,8 @@ const FOR_ARMS = ARM_NAMES.map((arm) => {
   return {
     letter,
     nudged: nudgeArm(arm),
-    less: { label: `Turn ${letter} anticlockwise`, icon: 'arrow-undo-outline' },
-    more: { label: `Turn ${letter} clockwise`, icon: 'arrow-redo-outline' },
+    less: { label: `Close arm ${letter}`, icon: 'remove' },
+    more: { label: `Open arm ${letter}`, icon: 'add' },
   } as const;
 });
 

@@ -60,9 +60,14 @@ export function dragVertex({ x, y }: Figure, shift: Point, board: Board): Point 
   return { x: clamp(x + shift.x / room.x, -1, 1), y: clamp(y + shift.y / room.y, -1, 1) };
 }
 
+/** Opens or closes the angle by moving one arm. */
 export const nudgeArm =
   (arm: ArmName) =>
-  (figure: Figure, steps: number): Figure => ({ ...figure, [arm]: wrap360(figure[arm] + steps * NUDGE_DEG) });
+  (figure: Figure, steps: number): Figure => {
+    const { start, sweep } = wedgeOf(figure);
+    const opening = clamp(steps * NUDGE_DEG, -sweep, 180 - sweep);
+    return { ...figure, [arm]: wrap360(figure[arm] + (figure[arm] === start ? -opening : opening)) };
+  };
 
 export const nudgeVertex =
   (axis: keyof Point) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { dragArm, dragVertex, handleOf, wedgeOf } from './geometry';
+import { dragArm, dragVertex, handleOf, nudgeArm, wedgeOf } from './geometry';
 import { readAngle } from './reading';
 
 const BOARD = { width: 328, height: 240, reach: 164 };
@@ -35,6 +35,11 @@ test('a handle never leaves the picture, and taking hold of it turns nothing', (
       expect(wedgeOf({ a: figure[arm], b: held }).sweep).toBeCloseTo(0, 6);
     }),
   );
+});
+
+test.each(['a', 'b'])('nudging arm %s opens and closes the angle, up to its limits', (arm) => {
+  const after = (steps) => wedgeOf(nudgeArm(arm)({ a: 20, b: 320 }, steps)).sweep;
+  expect([10, -10, 5000, -5000].map(after)).toEqual([61, 59, 180, 0]);
 });
 
 test('the vertex stops short of the edges', () => {

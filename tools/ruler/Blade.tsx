@@ -8,7 +8,7 @@ import type { Movable } from '@/components/drag/useMovable';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 
-import { Graduations, GRADUATIONS_WIDTH } from './Graduations';
+import { Graduations, GRADUATIONS_WIDTH, LONGEST_TICK } from './Graduations';
 import { END_ROOM, gapOf, MARKER_NAMES, nudgeMarker, onRule, type Markers, type Rule } from './markers';
 import { lengthIn } from './units';
 
@@ -27,7 +27,7 @@ export function Blade({ rule, markers }: { rule: Rule; markers: Movable<Markers>
       <Moved
         by={markers}
         poseOf={(at) => ({ y: (at.a + at.b) / 2 / mmPerPoint, stretch: gapOf(at) / mmPerPoint / height })}
-        style={[tw('inset-x-0 bg-accentGlow/20'), { top: END_ROOM - height / 2, height }]}
+        style={[tw('inset-x-0 bg-accentGlow/14'), { top: END_ROOM - height / 2, height }]}
       />
       <Graduations rule={rule} />
       {MARKER_NAMES.map((name) => (
@@ -35,8 +35,12 @@ export function Blade({ rule, markers }: { rule: Rule; markers: Movable<Markers>
           key={name}
           by={markers}
           poseOf={(at) => ({ y: at[name] / mmPerPoint })}
-          style={[tw('inset-x-0 h-0.5 bg-accent'), { top: END_ROOM - 1 }]}
-        />
+          style={[tw('inset-x-0 h-0.5 flex-row justify-between'), { top: END_ROOM - 1 }]}
+        >
+          {/* In two parts, so that it does not strike through a numeral. */}
+          <View style={[tw('bg-accent'), { width: LONGEST_TICK }]} />
+          <View style={[tw('bg-accent'), { width: WIDTH - GRADUATIONS_WIDTH }]} />
+        </Moved>
       ))}
       {MARKER_NAMES.map((name) => (
         <Handle

@@ -9,8 +9,10 @@ import { END_ROOM, type Rule } from './markers';
 import { ticksOf } from './units';
 
 export const GRADUATIONS_WIDTH = 64;
+export const LONGEST_TICK = 36;
 
-const TICK_LENGTHS = { cm: [34, 24, 14], in: [38, 30, 23, 16, 10] };
+const NUMERAL_X = (LONGEST_TICK + GRADUATIONS_WIDTH) / 2;
+const TICK_LENGTHS = { cm: [LONGEST_TICK, 24, 14], in: [LONGEST_TICK, 28, 22, 16, 10] };
 
 export function Graduations({ rule: { unit, height, mmPerPoint, reachMm } }: { rule: Rule }): ReactNode {
   const { colours } = useLook();
@@ -28,17 +30,17 @@ export function Graduations({ rule: { unit, height, mmPerPoint, reachMm } }: { r
         />
       ))}
       {wholes.map((mm, count) => (
-        <Numeral key={count} x={50} y={yOf(mm) + 11} size={16} weight={700} tone="ink" anchor="end">
+        <Numeral key={count} x={NUMERAL_X} y={yOf(mm)} size={16} weight={700} tone="ink">
           {count}
         </Numeral>
       ))}
       {unit === 'in' &&
         halves.map((mm) => (
-          <Numeral key={mm} x={42} y={yOf(mm)} size={14}>
+          <Numeral key={mm} x={NUMERAL_X} y={yOf(mm)} size={14}>
             ½
           </Numeral>
         ))}
-      <Numeral x={50} y={END_ROOM / 2} size={12} anchor="end">
+      <Numeral x={NUMERAL_X} y={END_ROOM + 16} size={12}>
         {unit}
       </Numeral>
     </Svg>

@@ -6,6 +6,7 @@ import { Readout } from '@/components/tool/Readout';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { TEXT_KINDS } from '@/constants/typography';
 import { useLook } from '@/context/look';
 import { useCalibration } from '@/hooks/useCalibration';
 import { useNumbers } from '@/hooks/useNumbers';
@@ -20,6 +21,7 @@ export function LengthReadout({ unit, markers }: { unit: RulerUnit; markers: Mov
   const { mark } = useNumbers();
   const { isCalibrated } = useCalibration('ruler');
   const { value, figure, aside } = lengthIn(unit, useStore(markers.live, gapOf), mark);
+  const [whole, fraction] = figure.split(' ');
 
   useSaveButton(() => ({
     headline: `${figure} ${unit}`,
@@ -29,10 +31,22 @@ export function LengthReadout({ unit, markers }: { unit: RulerUnit; markers: Mov
   }));
 
   return (
-    <Card tinted style={tw('items-center gap-1 px-1')}>
+    <Card tinted style={tw('max-h-80 grow items-center justify-center gap-1 px-1')}>
       <Text kind="label">A to B</Text>
-      <Readout kind="value" value={figure} unit={unit} />
-      <Text kind="heading" tone="secondary" tabular style={tw('mb-2')}>
+      <Readout value={figure} unit={unit}>
+        <Text kind="display" centred tabular maxFontSizeMultiplier={1} style={tw('text-[54px]')}>
+          {whole}
+          {fraction ? (
+            <Text
+              kind="value"
+              maxFontSizeMultiplier={1}
+              style={tw(`leading-[${TEXT_KINDS.display.line}px]`)}
+            >{` ${fraction}`}</Text>
+          ) : null}
+        </Text>
+        <Text kind="figure" tone="accentInk" centred style={tw('-mt-2')}>{` ${unit} `}</Text>
+      </Readout>
+      <Text kind="heading" tone="secondary" tabular style={tw('my-3')}>
         {aside}
       </Text>
       <Badge tone={isCalibrated ? 'good' : 'secondary'}>

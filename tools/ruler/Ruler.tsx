@@ -43,7 +43,7 @@ function Measuring({ height, mmPerPoint }: { height: number; mmPerPoint: number 
       <ScrollView
         alwaysBounceVertical={false}
         style={tw('flex-1')}
-        contentContainerStyle={tw('w-full max-w-96 grow gap-3 self-center px-3 py-4')}
+        contentContainerStyle={tw('w-full max-w-96 grow justify-center gap-4 self-center px-3 py-4')}
       >
         <LengthReadout unit={unit} markers={markers} />
         <Segments
@@ -52,9 +52,7 @@ function Measuring({ height, mmPerPoint }: { height: number; mmPerPoint: number 
           value={unit}
           onChange={(chosen) => choose({ unit: chosen })}
         />
-        <View style={tw('grow justify-end')}>
-          <MarkerNudgers rule={rule} markers={markers} />
-        </View>
+        <MarkerNudgers rule={rule} markers={markers} />
       </ScrollView>
     </View>
   );
