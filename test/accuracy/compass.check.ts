@@ -2,7 +2,7 @@ import { wrap180 } from '../../lib/angles';
 import { wholeBearing } from '../../lib/bearing';
 import { add, magnitude, subtract, ZERO_VECTOR } from '../../lib/vector';
 import { watchSweep } from '../../tools/compass/calibration/sweep';
-import { declinationAt } from '../../tools/compass/declination';
+import { earthFieldAt } from '../../tools/compass/declination';
 import { trackHeading } from '../../tools/compass/heading/tracker';
 import { type Check, type Figure, readRows, rms, worst } from './reference';
 
@@ -81,7 +81,7 @@ function figureEight(folder: string): Figure {
 function declinations(folder: string): Figure {
   const errors = readRows(folder, 'wmm2025.csv').map((row) => {
     const spot = { lat: Number(row.lat), lon: Number(row.lon), heightKm: Number(row.height_km) };
-    return wrap180(declinationAt(spot, Number(row.year)) - Number(row.declination_deg));
+    return wrap180(earthFieldAt(spot, Number(row.year)).declination - Number(row.declination_deg));
   });
   const remark = `worst of ${errors.length} places`;
   return { name: 'Declination against WMM2025', measured: worst(errors), limit: 0.015, unit: '°', remark };

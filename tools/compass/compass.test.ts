@@ -5,7 +5,7 @@ import { add, scale } from '@/lib/vector';
 import { offsetFrom } from './calibration/offset';
 import { watchSweep } from './calibration/sweep';
 import { turnTowards } from './course';
-import { declinationAt, readDeclination } from './declination';
+import { earthFieldAt, readDeclination } from './declination';
 
 const OWN_FIELD = { x: 58, y: -74, z: 412 };
 
@@ -52,8 +52,8 @@ test('turns go the short way round', () => {
 });
 
 test('declination matches NOAA’s test values for WMM2025', () => {
-  expect(declinationAt({ lat: 80, lon: 0 }, 2025)).toBeCloseTo(1.28);
-  expect(declinationAt({ lat: -80, lon: -120 }, 2025)).toBeCloseTo(68.78);
+  expect(earthFieldAt({ lat: 80, lon: 0 }, 2025).declination).toBeCloseTo(1.28);
+  expect(earthFieldAt({ lat: -80, lon: -120 }, 2025).declination).toBeCloseTo(68.78);
 });
 
 test.each([

@@ -1,6 +1,7 @@
-import { magvar } from 'magvar';
+import { magneticField } from 'magvar';
 
 import type { DecimalMark } from '@/lib/device/system';
+import { naturalRangeAround, type FieldRange } from '@/lib/earth-field';
 import { readAmount, type Amount } from '@/lib/numbers/amount';
 import { formatFixed } from '@/lib/numbers/format';
 import { problem } from '@/lib/numbers/unreadable';
@@ -9,9 +10,14 @@ const SIDE = /^\s*(east|west|e|w)(?![a-z])|([^a-z])(east|west|e|w)\s*$/i;
 
 type Spot = { lat: number; lon: number; heightKm?: number };
 
-/** How far east of true north a needle points, in degrees, by the World Magnetic Model. */
-export const declinationAt = ({ lat, lon, heightKm = 0 }: Spot, when: Date | number): number =>
-  magvar(lat, lon, heightKm, when);
+/** By the World Magnetic Model: how many degrees east of true north a needle points, and how strong the field may read. */
+export function earthFieldAt(
+  { lat, lon, heightKm = 0 }: Spot,
+  when: Date | number,
+): { declination: number; natural: FieldRange } {
+  const { declination, f: nanoteslas } = magneticField(lat, lon, heightKm, when);
+  return { declination, natural: naturalRangeAround(nanoteslas / 1000) };
+}
 
 export const formatDeclination = (degrees: number, mark: DecimalMark): string =>
   `${formatFixed(Math.abs(degrees), 1, mark)}° ${degrees < 0 ? 'W' : 'E'}`;

@@ -41,7 +41,7 @@ export function useCompass(): CompassState {
   const sensed = useSharedValue(0);
   const mayTick = useRef(false);
 
-  const live = useHeading((degrees) => {
+  const live = useHeading(north.natural, (degrees) => {
     sensed.set(degrees);
     if (locked === null) return;
     const turn = turnTowards(locked, degrees + correction);

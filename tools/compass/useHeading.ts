@@ -5,6 +5,7 @@ import { useCalibration } from '@/hooks/useCalibration';
 import { useLive } from '@/hooks/useLive';
 import { useSamples } from '@/hooks/useSamples';
 import type { MotionSample } from '@/lib/device/sensors';
+import type { FieldRange } from '@/lib/earth-field';
 import type { Live } from '@/lib/live';
 
 import type { MotionSensor } from './heading/frames';
@@ -13,11 +14,11 @@ import { trackHeading, type MagneticReading } from './heading/tracker';
 export type LiveHeading = Live<MagneticReading | null>;
 
 /** The magnetic heading, with the phone's own field taken out but no offset added. */
-export function useHeading(onHeading?: (degrees: number) => void): LiveHeading {
+export function useHeading({ min, max }: FieldRange, onHeading?: (degrees: number) => void): LiveHeading {
   const { accelerometer, gyroscope, magnetometer } = useDevice();
   const hasGyroscope = useHardware().has('gyroscope');
   const { magneticBias } = useCalibration('compass').corrections;
-  const tracker = useMemo(() => trackHeading(magneticBias), [magneticBias]);
+  const tracker = useMemo(() => trackHeading(magneticBias, { min, max }), [magneticBias, min, max]);
   const live = useLive<MagneticReading | null>(null);
 
   const takeFrom = (sensor: MotionSensor) => (sample: MotionSample) => {

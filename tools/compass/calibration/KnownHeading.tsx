@@ -17,8 +17,8 @@ const STEPS = [
 ];
 
 export function KnownHeading({ methods }: { methods: ReactNode }): ReactNode {
-  const live = useHeading();
   const north = useNorth();
+  const live = useHeading(north.natural);
   const [typed, setTyped] = useState('');
   const [outcome, setOutcome] = useState<CalibrationOutcome | null>(null);
   const amount = useNumbers().read(typed, { unit: 'deg', min: 0, max: 360 });

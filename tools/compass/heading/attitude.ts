@@ -1,7 +1,8 @@
+import { isWithin, type FieldRange } from '@/lib/earth-field';
 import { add, magnitude, scale, subtract, ZERO_VECTOR, type Vector } from '@/lib/vector';
 
 import { afterTurn, axesFrom, toPhone, toWorld, type Axes } from './axes';
-import { FieldMemory, isNatural } from './fields';
+import { FieldMemory } from './fields';
 import type { Frame } from './frames';
 import { Kalman } from './kalman';
 import { NOISE } from './noise';
@@ -20,19 +21,23 @@ const STATE_COUNT = 8;
 export class Attitude {
   axes: Axes;
   bias = ZERO_VECTOR;
-  fields = new FieldMemory(ZERO_VECTOR);
+  fields: FieldMemory;
+  private readonly natural: FieldRange;
   private readonly kalman = new Kalman(STATE_COUNT);
   private speed = { east: 0, north: 0 };
 
-  constructor(axes: Axes, field: Vector, biasSpread: number) {
+  constructor(axes: Axes, field: Vector, biasSpread: number, natural: FieldRange) {
     this.axes = axes;
+    this.natural = natural;
+    this.fields = new FieldMemory(ZERO_VECTOR, natural);
     this.restart(axes, field);
     this.loosenBias(biasSpread ** 2);
   }
 
   /** Starts again from a resting phone's plain reading, and doubts the bias as far as the gyroscope disagrees. */
   settle({ force, field, rate }: Frame): void {
-    const followsField = isNatural(magnitude(field)) || !isNatural(magnitude(this.fields.trusted.field));
+    const isNatural = (seen: Vector): boolean => isWithin(this.natural, magnitude(seen));
+    const followsField = isNatural(field) || !isNatural(this.fields.trusted.field);
     const axes = axesFrom(force, followsField ? field : this.axes.north) ?? this.axes;
     if (followsField) this.restart(axes, field);
     else this.level(axes);
@@ -65,7 +70,7 @@ export class Attitude {
 
   private restart(axes: Axes, field: Vector): void {
     this.level(axes);
-    this.fields = new FieldMemory(toWorld(axes, field));
+    this.fields = new FieldMemory(toWorld(axes, field), this.natural);
     this.forgetNorth();
   }
 

@@ -1,9 +1,7 @@
+import { isWithin, type FieldRange } from '@/lib/earth-field';
 import { magnitude, type Vector } from '@/lib/vector';
 
 import { distance, towards } from './towards';
-
-/** Whether a strength in µT could be the Earth's own. */
-export const isNatural = (strength: number): boolean => strength >= 25 && strength <= 65;
 
 /** Indoors the Earth's field varies by about a tenth, so two that differ by twice that are not the same. */
 const SAME_WITHIN = 0.2;
@@ -17,10 +15,12 @@ type Known = { field: Vector; seconds: number };
 
 /** The fields met lately, in the world's frame. The one seen for longest is taken to be the Earth's. */
 export class FieldMemory {
+  private readonly natural: FieldRange;
   private known: Known[];
   trusted: Known;
 
-  constructor(field: Vector) {
+  constructor(field: Vector, natural: FieldRange) {
+    this.natural = natural;
     this.trusted = { field, seconds: 0 };
     this.known = [this.trusted];
   }
@@ -35,7 +35,7 @@ export class FieldMemory {
       this.known = [...this.known.slice(0, MOST_REMEMBERED - 1), met];
     }
     for (const other of this.known) other.seconds *= 1 - seconds / MEMORY_S;
-    const weight = seconds * (isNatural(magnitude(field)) ? 1 : UNNATURAL_WEIGHT);
+    const weight = seconds * (isWithin(this.natural, magnitude(field)) ? 1 : UNNATURAL_WEIGHT);
     met.seconds += weight;
     met.field = towards(met.field, field, weight / met.seconds);
     if (met === this.trusted) return 'trusted';

@@ -1,3 +1,5 @@
+import type { FieldRange } from '@/lib/earth-field';
+
 import { Attitude } from './attitude';
 import { axesFrom, type Axes } from './axes';
 import type { Frame } from './frames';
@@ -16,6 +18,7 @@ const PROVEN_GAP = 12;
 /** Runs one filter that trusts the gyroscope and one wary of bias, and follows the second once it proves a bias. */
 export class Fusion {
   latest: Frame;
+  private readonly natural: FieldRange;
   private readonly stillness: Stillness;
   private stretch = new Stretch();
   private filters: Attitude[] = [];
@@ -23,7 +26,8 @@ export class Fusion {
   private wasResting = false;
   private hasMoved = false;
 
-  constructor(first: Frame) {
+  constructor(first: Frame, natural: FieldRange) {
+    this.natural = natural;
     this.latest = first;
     this.stillness = new Stillness(first);
   }
@@ -49,7 +53,9 @@ export class Fusion {
   private begin(): void {
     const axes = this.axes() ?? axesFrom(this.stillness.mean.force, this.stillness.mean.field);
     if (!axes) return;
-    this.filters = NOISE.biases.map((spread) => new Attitude(axes, this.stretch.field(), spread));
+    this.filters = NOISE.biases.map(
+      (spread) => new Attitude(axes, this.stretch.field(), spread, this.natural),
+    );
     this.chosen = this.filters[0];
   }
 

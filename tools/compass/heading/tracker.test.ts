@@ -3,6 +3,7 @@ import { wrap180 } from '@/lib/angles';
 import { steps } from '@/lib/drawing';
 import { add, ZERO_VECTOR } from '@/lib/vector';
 
+import { earthFieldAt } from '../declination';
 import { trackHeading } from './tracker';
 
 const EARTH = { x: 0, y: 20, z: -45 };
@@ -24,13 +25,13 @@ function record(
   });
 }
 
-function read(...recordings) {
-  const tracker = trackHeading();
+function readWith(tracker, ...recordings) {
   let shown = null;
   for (const [sensor, sample] of recordings.flat()) if (tracker.take(sensor, sample)) shown = tracker.read();
   return shown;
 }
 
+const read = (...recordings) => readWith(trackHeading(), ...recordings);
 const miss = ({ heading }, truth) => Math.abs(wrap180(heading - truth));
 const facing = (heading) => () => ({ heading });
 const wandering = (t) => ({ heading: 30 * t, pitch: 20 * Math.sin(t), roll: 15 * Math.cos(2 * t) });
@@ -103,6 +104,17 @@ test.each([
   [66, true],
 ])('%i µT is disturbed: %s', (y, isDisturbed) => {
   expect(read(record(facing(0), { field: { x: 0, y, z: 0 } }))).toMatchObject({ isDisturbed });
+});
+
+test('São Paulo’s weak field is natural once that place is set, and is held past steel', () => {
+  const field = { x: 0, y: 17.5, z: 14.6 };
+  const open = record(wandering, { to: 5, field });
+  const near = record(wandering, { from: 5.02, to: 8, field: add(field, { x: 30, y: 0, z: 0 }) });
+  const at = (place) => trackHeading(ZERO_VECTOR, earthFieldAt(place, 2027).natural);
+  const saoPaulo = { lat: -23.6, lon: -46.6 };
+  expect(readWith(at({ lat: 51.5, lon: -0.1 }), open).isDisturbed).toBe(true);
+  expect(readWith(at(saoPaulo), open).isDisturbed).toBe(false);
+  expect(miss(readWith(at(saoPaulo), open, near), 240)).toBeLessThan(1);
 });
 
 test('a field of zeros, of NaN or straight down gives no heading', () => {

@@ -1,9 +1,9 @@
 import type { MotionSample } from '@/lib/device/sensors';
+import { isWithin, USUAL_FIELD, type FieldRange } from '@/lib/earth-field';
 import { smooth } from '@/lib/smoothing';
 import { magnitude, subtract, ZERO_VECTOR, type Vector } from '@/lib/vector';
 
 import { axesFrom, headingOf, isCameraPointing } from './axes';
-import { isNatural } from './fields';
 import { alignSensors, type Frame, type MotionSensor } from './frames';
 import { Fusion } from './fusion';
 
@@ -26,13 +26,16 @@ export type HeadingTracker = {
 };
 
 /** The heading from low-passed gravity and field, steadied by the gyroscope for as long as that reports. */
-export function trackHeading(magneticBias: Vector = ZERO_VECTOR): HeadingTracker {
+export function trackHeading(
+  magneticBias: Vector = ZERO_VECTOR,
+  natural: FieldRange = USUAL_FIELD,
+): HeadingTracker {
   let latest: Partial<Record<MotionSensor, MotionSample>> = {};
   let fusion: Fusion | null = null;
   let align = alignSensors(fuse);
 
   function fuse(frame: Frame): void {
-    if (!fusion || frame.t - fusion.latest.t > LONGEST_GAP_S) fusion = new Fusion(frame);
+    if (!fusion || frame.t - fusion.latest.t > LONGEST_GAP_S) fusion = new Fusion(frame, natural);
     else if (frame.t > fusion.latest.t) fusion.step(frame);
   }
 
@@ -67,7 +70,7 @@ export function trackHeading(magneticBias: Vector = ZERO_VECTOR): HeadingTracker
         heading: axes && headingOf(axes),
         pointer: axes && isCameraPointing(axes) ? 'camera' : 'top',
         strength,
-        isDisturbed: !isNatural(strength),
+        isDisturbed: !isWithin(natural, strength),
       };
     },
   };
