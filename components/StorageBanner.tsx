@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
@@ -15,22 +15,17 @@ const EXPLANATIONS: Record<Fault, string> = {
 export function StorageBanner(): ReactNode {
   const records = useRecords();
   const notebookFaults = useStore(records.notebook, ({ faults }) => faults);
-  const [isDismissed, setIsDismissed] = useState(false);
+  const isDismissed = useStore(records.isTidied);
   const faults = [
     ...[...new Set(notebookFaults)].map((fault) => ({ key: 'notebook', fault })),
     ...records.faults,
   ];
   if (isDismissed || faults.length === 0) return null;
-
-  const dismiss = (): void => {
-    setIsDismissed(true);
-    void records.tidy();
-  };
   return (
     <Notice
       kind="warning"
       title="Some saved data could not be read"
-      action={{ label: 'Dismiss', onPress: dismiss }}
+      action={{ label: 'Dismiss', onPress: () => void records.tidy() }}
     >
       {faults.map(({ key, fault }) => `Your ${key} data: ${EXPLANATIONS[fault]}`).join('\n')}
     </Notice>

@@ -40,6 +40,12 @@ export const images: ImageStore = {
 
   delete: async (path) => deleteIfPresent(keptFile(path)),
 
+  async kept() {
+    const { Directory, Paths } = load.files();
+    const folder = new Directory(Paths.document, KEPT_FOLDER);
+    return folder.exists ? folder.list().map(({ name }) => `${KEPT_FOLDER}/${name}`) : [];
+  },
+
   async locate(path) {
     const file = keptFile(path);
     return file.exists ? file.uri : null;

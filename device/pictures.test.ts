@@ -19,7 +19,9 @@ describe('images', () => {
     await images.sweep();
     expect(await new File(await images.locate(path)).text()).toBe('pixels');
 
+    expect(await images.kept()).toEqual([path]);
     await images.delete(path);
+    expect(await images.kept()).toEqual([]);
     expect(await images.locate(path)).toBeNull();
     await expect(images.delete(path)).resolves.toBeUndefined();
   });

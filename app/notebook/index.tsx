@@ -25,6 +25,13 @@ const NOTHING_SAVED = (
     hint="Tap Save in any tool, and its reading is kept here."
   />
 );
+const NOTHING_READ = (
+  <Placard
+    icon="warning-outline"
+    title="No entry could be read"
+    hint="What you saved before is still on this phone."
+  />
+);
 const NOTHING_FOUND = (
   <Placard
     icon="search-outline"
@@ -51,7 +58,8 @@ export default function NotebookRoute(): ReactNode {
   const ofTool = filter === 'all' ? entries : entries.filter(({ toolId }) => toolId === filter);
   const shown = searchEntries(ofTool, jobs, query);
   // A notebook that could not be read is not an empty one.
-  const withoutEntries = isLoaded && faults.length === 0 ? NOTHING_SAVED : null;
+  const withoutEntries = faults.length === 0 ? NOTHING_SAVED : NOTHING_READ;
+  const empty = entries.length > 0 ? NOTHING_FOUND : withoutEntries;
 
   const header = (
     <PageHeader title="Notebook">
@@ -80,11 +88,7 @@ export default function NotebookRoute(): ReactNode {
   );
   return (
     <Page header={header}>
-      <EntryList
-        entries={shown}
-        header={finders}
-        empty={entries.length > 0 ? NOTHING_FOUND : withoutEntries}
-      />
+      <EntryList entries={shown} header={finders} empty={isLoaded ? empty : null} />
     </Page>
   );
 }

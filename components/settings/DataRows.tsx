@@ -39,9 +39,10 @@ function EraseRow({ warning, verb, done, erase, ...row }: EraseRowProps): ReactN
 }
 
 export function DataRows(): ReactNode {
-  const { calibrations, jobs, notebook } = useRecords();
+  const { calibrations, notebook, clearNotebook } = useRecords();
   const calibrationCount = useStore(calibrations, (all) => all.length);
   const entryCount = useStore(notebook, ({ entries }) => entries.length);
+  const isPartlyUnread = useStore(notebook, ({ faults }) => faults.includes('unread'));
   return (
     <RowGroup>
       <EraseRow
@@ -59,8 +60,8 @@ export function DataRows(): ReactNode {
         hint={countOf(entryCount, 'entry', 'entries')}
         warning="Every entry, note, photo and job is deleted. This cannot be undone."
         verb="Clear"
-        done="Notebook cleared"
-        erase={async () => (await Promise.all([notebook.clear(), jobs.update(() => [])])).every(Boolean)}
+        done={isPartlyUnread ? 'Cleared, except for what the phone would not open' : 'Notebook cleared'}
+        erase={clearNotebook}
       />
     </RowGroup>
   );

@@ -17,7 +17,6 @@ export type SimulatedImageStore = ImageStore & {
   /** Leaves a temporary file, as a capture or a pick does. */
   addTemporary: (photo?: Photo) => Picture;
   setFull: (isFull: boolean) => void;
-  kept: () => Promise<string[]>;
   temporary: () => string[];
 };
 

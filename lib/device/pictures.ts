@@ -6,6 +6,8 @@ export type ImageStore = {
   write: (temporaryUri: string) => Promise<string>;
   /** Deletes a kept picture. A missing file is ignored. */
   delete: (path: string) => Promise<void>;
+  /** The paths of all kept pictures. */
+  kept: () => Promise<string[]>;
   /** The URI of a kept picture, or null if its file is gone. */
   locate: (path: string) => Promise<string | null>;
   /** Deletes a temporary picture. Never rejects: the next `sweep` takes what it leaves. */

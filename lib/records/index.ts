@@ -1,4 +1,7 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Device } from '@/lib/device';
+import type { Watchable } from '@/lib/watchable';
 
 import { CalibrationSchema, type Calibration } from './calibration';
 import { createCell, type Cell } from './cell';
@@ -9,7 +12,7 @@ import { JobSchema, type Job } from './jobs';
 import { openNotebook, type Notebook } from './notebook';
 import { createWriteQueue } from './queue';
 import { firstSettings, SettingsSchema, type Settings } from './settings';
-import { openSlot, type Fault } from './slot';
+import { keysAside, openSlot, type Fault } from './slot';
 import {
   metronomeChecker,
   stopwatchChecker,
@@ -34,6 +37,9 @@ export type Records = {
   faults: readonly { key: string; fault: Fault }[];
   /** Moves damaged data aside for good, so that the next launch has nothing to report. */
   tidy: () => Promise<void>;
+  isTidied: Watchable<boolean>;
+  /** Deletes the entries, the jobs, and whatever was kept aside from either. Resolves to whether it could. */
+  clearNotebook: () => Promise<boolean>;
   retryFailedWrites: () => Promise<void>;
 };
 
@@ -67,6 +73,13 @@ export async function openRecords(
     ],
   );
   const notebook = openNotebook(device, queue);
+  const isTidied = createStore(() => false);
+
+  async function deleteAside(): Promise<void> {
+    const keys = await device.storage.getAllKeys();
+    for (const key of [...keysAside(keys, 'notebook'), ...keysAside(keys, 'jobs')])
+      await device.storage.removeItem(key);
+  }
 
   return {
     settings,
@@ -80,8 +93,13 @@ export async function openRecords(
     notebook,
     faults,
     tidy: async () => {
+      isTidied.setState(true);
       for (const rewrite of [...rewrites, notebook.tidy]) await rewrite();
     },
+    isTidied,
+    // The entries go first, which makes room for the other writes on a full phone.
+    clearNotebook: async () =>
+      [await notebook.clear(), await jobs.update(() => []), await queue.submit(deleteAside)].every(Boolean),
     retryFailedWrites: queue.retry,
   };
 }

@@ -33,6 +33,7 @@ export type Notebook = Watchable<NotebookState> & {
   add: (reading: Reading, origin: Pick<NotebookEntry, 'toolId' | 'jobId'>) => Promise<SaveOutcome>;
   edit: (ids: readonly string[], change: Partial<Pick<NotebookEntry, 'note' | 'jobId'>>) => Promise<boolean>;
   remove: (id: string) => Promise<boolean>;
+  /** Deletes every entry and picture, except those of a part that the phone would not open. */
   clear: () => Promise<boolean>;
   /** Moves damaged records aside for good. */
   tidy: () => Promise<boolean>;
@@ -52,21 +53,32 @@ export function openNotebook(
   }));
   const entries = (): readonly NotebookEntry[] => watchable.getState().entries;
   const imagesToDelete = new Set<string>();
+  /** Pictures of no known entry. A stop can leave one, but it may also belong to an unreadable entry. */
+  let strays: string[] = [];
 
   const show = (found: NotebookEntry[]): void =>
     setState({ entries: entries().concat(found.reverse()).sort(newestFirst) });
-  const opening = openParts(device, show).then((parts) => {
+  const opening = openParts(device, show).then(async (parts) => {
+    // No save can start before this ends, so no picture is on its way to a new entry.
+    const owned = new Set(entries().map(({ imageUri }) => imageUri));
+    strays = (await device.images.kept().catch(() => [])).filter((path) => !owned.has(path));
+    if (parts.isWhole) await deleteImages(strays);
     setState({ isLoaded: true, faults: parts.faults });
     return parts;
   });
 
-  // An image goes only once its entry's removal is stored. One that will not go is tried again next time.
+  // One that will not go is tried again with the next write.
+  async function deleteImages(paths: string[]): Promise<void> {
+    await Promise.allSettled(
+      paths.map((path) => device.images.delete(path).then(() => imagesToDelete.delete(path))),
+    );
+  }
+
+  // An image goes only once its entry's removal is stored.
   async function write(): Promise<void> {
     const images = [...imagesToDelete];
     await (await opening).flush();
-    await Promise.allSettled(
-      images.map((path) => device.images.delete(path).then(() => imagesToDelete.delete(path))),
-    );
+    await deleteImages(images);
   }
 
   const add: Notebook['add'] = async ({ pictureUri, ...reading }, origin) => {
@@ -114,12 +126,21 @@ export function openNotebook(
     return queue.submit(write);
   }
 
+  async function clear(): Promise<boolean> {
+    const parts = await opening;
+    const faults = parts.faults.filter((fault) => fault === 'unread');
+    parts.giveUp();
+    if (faults.length === 0) for (const path of strays) imagesToDelete.add(path);
+    setState({ faults });
+    return removeWhere(() => true);
+  }
+
   return {
     ...watchable,
     add,
     edit,
     remove: (id) => removeWhere((entry) => entry.id === id),
-    clear: () => removeWhere(() => true),
+    clear,
     tidy: async () => {
       (await opening).tidy();
       return queue.submit(write);

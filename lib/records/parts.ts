@@ -1,6 +1,14 @@
 import { EntrySchema, type NotebookEntry } from './entry';
 import { encode, listOf } from './format';
-import { openSlot, slotHolding, unreadSlot, type Fault, type Slot, type SlotStorage } from './slot';
+import {
+  keysAside,
+  openSlot,
+  slotHolding,
+  unreadSlot,
+  type Fault,
+  type Slot,
+  type SlotStorage,
+} from './slot';
 
 /** Android cannot read back a value over about 2 MB, so the notebook is stored in parts well under that. */
 export const PART_BYTES = 512 * 1024;
@@ -23,12 +31,16 @@ type Part = {
 /** Which entry is stored under which key. Changes are in memory until `flush`. */
 export type NotebookParts = {
   faults: Fault[];
+  /** Every entry in storage was found: none is unreadable or kept aside. */
+  isWhole: boolean;
   /** Adds an entry, or replaces the one with its id. */
   put: (entry: NotebookEntry) => void;
   drop: (id: string) => void;
   flush: () => Promise<void>;
   /** Has the next flush move damaged records aside. */
   tidy: () => void;
+  /** Has the next flush delete damaged and newer records. A part that was never read is still left alone. */
+  giveUp: () => void;
 };
 
 const partOf = (number: number, slot: Slot<NotebookEntry[]>): Part => ({
@@ -51,7 +63,7 @@ export async function openParts(
   device: SlotStorage,
   onFound: (entries: NotebookEntry[]) => void,
 ): Promise<NotebookParts> {
-  const listed = await device.storage.getAllKeys().then(partNumbers, () => null);
+  const listed = await device.storage.getAllKeys().catch(() => null);
   const parts: Part[] = [];
   const homes = new Map<string, Part>();
   const changed = new Set<Part>();
@@ -112,7 +124,14 @@ export async function openParts(
     for (const part of parts) if (part.slot.fault === 'damaged') changed.add(part);
   }
 
-  for (const number of listed ?? []) {
+  function giveUp(): void {
+    for (const part of parts.filter(({ slot }) => slot.fault === 'damaged' || slot.fault === 'newer')) {
+      part.slot.giveUp();
+      changed.add(part);
+    }
+  }
+
+  for (const number of partNumbers(listed ?? [])) {
     // The screen gets a frame between parts, so a long notebook never freezes the launch.
     if (parts.length > 0) await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
     const part = partOf(number, await openSlot(device, keyOf(number), checker));
@@ -128,5 +147,6 @@ export async function openParts(
   }
 
   const faults: Fault[] = listed ? parts.flatMap((part) => part.slot.fault ?? []) : ['unread'];
-  return { faults, put, drop, flush, tidy };
+  const isWhole = faults.length === 0 && keysAside(listed ?? [], keyOf(0)).length === 0;
+  return { faults, isWhole, put, drop, flush, tidy, giveUp };
 }

@@ -11,13 +11,19 @@ export type Slot<Value> = {
   fault: Fault | null;
   /** Null removes the key. */
   write: (value: Value | null) => Promise<void>;
+  /** Lets the next write replace what could not be used, without keeping it aside. */
+  giveUp: () => void;
 };
 
 export type SlotStorage = { storage: KeyValueStore; newId: () => string };
 
+/** The keys that hold what was kept aside from the key `name`, or from its continuations. */
+export const keysAside = (keys: readonly string[], name: string): string[] =>
+  keys.filter((key) => key.startsWith(`aside.${name}.`));
+
 export function unreadSlot<Value>(key: string, value: Value): Slot<Value> {
   const write = (): Promise<void> => Promise.reject(new Error(`"${key}" was not read, so it is left alone`));
-  return { value, fault: 'unread', write };
+  return { value, fault: 'unread', write, giveUp: () => {} };
 }
 
 /** The slot for a key that holds `text`, or nothing. */
@@ -36,6 +42,9 @@ export function slotHolding<Value>(
       if (aside !== null) await storage.setItem(`aside.${key}.${newId()}`, aside);
       aside = null;
       await (value === null ? storage.removeItem(key) : storage.setItem(key, encode(value)));
+    },
+    giveUp: () => {
+      aside = null;
     },
   };
 }
