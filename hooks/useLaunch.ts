@@ -5,6 +5,7 @@ import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Hardware } from '@/constants/hardware';
 import { ICON_FONT, TYPEFACES } from '@/constants/typography';
@@ -25,7 +26,7 @@ const FONT_FILES = {
 };
 
 async function launch(device: Device): Promise<Launched> {
-  const toaster = createToaster();
+  const toaster = createToaster((message) => AccessibilityInfo.announceForAccessibility(message));
   // The system's typeface will do if ours cannot be loaded.
   const fonts = Promise.allSettled([loadAsync(FONT_FILES)]);
   const [records, hardware] = await Promise.all([

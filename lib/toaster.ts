@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Stop } from './device/stream';
 import type { Watchable } from './watchable';
 
 const SHOWN_MS = 3000;
@@ -8,26 +7,23 @@ const SHOWN_LONGER_MS = 6000;
 
 export type Toast = { message: string; isFailure: boolean; action?: { label: string; run: () => void } };
 
-export type Toaster = Watchable<{ toast: Toast | null; hosts: string[] }> & {
+export type Toaster = Watchable<Toast | null> & {
   say: (message: string, action?: Toast['action']) => void;
   warn: (message: string) => void;
   dismiss: () => void;
-  /** Every page and sheet can show toasts. The newest is on top of the others, so it alone does. */
-  addHost: (id: string) => Stop;
 };
 
-export function createToaster(): Toaster {
-  const { setState, ...watchable } = createStore<ReturnType<Toaster['getState']>>(() => ({
-    toast: null,
-    hosts: [],
-  }));
+/** `announce` speaks each message once, however many pages go on to show it. */
+export function createToaster(announce: (message: string) => void): Toaster {
+  const { setState, ...watchable } = createStore<Toast | null>(() => null);
   let timeout: ReturnType<typeof setTimeout> | undefined;
 
   function show(toast: Toast | null): void {
     clearTimeout(timeout);
-    setState({ toast });
-    if (toast)
-      timeout = setTimeout(() => show(null), toast.action || toast.isFailure ? SHOWN_LONGER_MS : SHOWN_MS);
+    setState(toast, true);
+    if (!toast) return;
+    announce(toast.message);
+    timeout = setTimeout(() => show(null), toast.action || toast.isFailure ? SHOWN_LONGER_MS : SHOWN_MS);
   }
 
   return {
@@ -35,9 +31,5 @@ export function createToaster(): Toaster {
     say: (message, action) => show({ message, action, isFailure: false }),
     warn: (message) => show({ message, isFailure: true }),
     dismiss: () => show(null),
-    addHost: (id) => {
-      setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-      return () => setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-    },
   };
 }

@@ -1,7 +1,7 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { IconChip } from '@/components/ui/IconChip';
@@ -16,9 +16,8 @@ import { changeTimer, withExtraMinute } from '@/lib/timers/timer';
 /** Leaves the header, and with it Back, free. */
 const BELOW_HEADER = 70;
 
-const places = createStore<string[]>(() => []);
-
-function RingCard({ ids }: { ids: string[] }): ReactNode {
+/** Shows what has rung until it is answered. */
+export function RingBanner({ ids }: { ids: string[] }): ReactNode {
   const { tw } = useLook();
   const { top } = useSafeAreaInsets();
   const { timers } = useRecords();
@@ -28,50 +27,34 @@ function RingCard({ ids }: { ids: string[] }): ReactNode {
   );
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Time is up: ${labels}`), [labels]);
   return (
-    <View
-      style={[tw('pointer-events-box-none absolute inset-x-3 items-center'), { top: top + BELOW_HEADER }]}
-    >
+    <Tinted hue={toolById('timers').hue}>
       <View
-        role="alert"
-        testID="ringing"
-        style={tw('w-full max-w-[480px] gap-3 rounded-3xl bg-card p-4 shadow-lg')}
+        style={[tw('pointer-events-box-none absolute inset-x-3 items-center'), { top: top + BELOW_HEADER }]}
       >
-        <View style={tw('flex-row items-center gap-3')}>
-          <IconChip icon="alarm-outline" />
-          <View style={tw('flex-1')}>
-            <Text kind="title">Time is up</Text>
-            <Text numberOfLines={2}>{labels}</Text>
+        <View
+          role="alert"
+          testID="ringing"
+          style={tw('w-full max-w-[480px] gap-3 rounded-3xl bg-card p-4 shadow-lg')}
+        >
+          <View style={tw('flex-row items-center gap-3')}>
+            <IconChip icon="alarm-outline" />
+            <View style={tw('flex-1')}>
+              <Text kind="title">Time is up</Text>
+              <Text numberOfLines={2}>{labels}</Text>
+            </View>
+          </View>
+          <View style={tw('flex-row gap-2')}>
+            <Button
+              label="+1 min"
+              fill="outline"
+              size="small"
+              style={tw('flex-1')}
+              onPress={() => ids.forEach((id) => changeTimer(timers, id, withExtraMinute))}
+            />
+            <Button label="Stop" size="small" style={tw('flex-1')} onPress={stopRinging} />
           </View>
         </View>
-        <View style={tw('flex-row gap-2')}>
-          <Button
-            label="+1 min"
-            fill="outline"
-            size="small"
-            style={tw('flex-1')}
-            onPress={() => ids.forEach((id) => changeTimer(timers, id, withExtraMinute))}
-          />
-          <Button label="Stop" size="small" style={tw('flex-1')} onPress={stopRinging} />
-        </View>
       </View>
-    </View>
-  );
-}
-
-/** Shows what has rung until it is answered. A sheet covers the whole app, so the newest one mounted shows. */
-export function RingBanner(): ReactNode {
-  const place = useId();
-  const { scheme } = useLook();
-  const ids = useStore(useTimerWatcher(), ({ ringingIds }) => ringingIds);
-  const isShown = useStore(places, (all) => ids.length > 0 && all.at(-1) === place);
-  useEffect(() => {
-    places.setState((all) => [...all, place], true);
-    return () => places.setState((all) => all.filter((other) => other !== place), true);
-  }, [place]);
-  if (!isShown) return null;
-  return (
-    <Tinted hue={toolById('timers').hue} scheme={scheme === 'light' ? 'dark' : 'light'}>
-      <RingCard ids={ids} />
     </Tinted>
   );
 }

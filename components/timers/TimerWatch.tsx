@@ -5,7 +5,6 @@ import { useRecords } from '@/context/records';
 import { TimerWatcherContext } from '@/context/timers';
 import { createTimerWatcher } from '@/lib/timers/watcher';
 
-import { RingBanner } from './RingBanner';
 import { openTimers } from './route';
 
 /** Keeps timers going behind every screen inside it. */
@@ -15,10 +14,5 @@ export function TimerWatch({ children }: { children: ReactNode }): ReactNode {
   const [watcher] = useState(() => createTimerWatcher(device, timers));
   useEffect(() => watcher.start(), [watcher]);
   useEffect(() => device.alarms.taps.listen(openTimers), [device]);
-  return (
-    <TimerWatcherContext value={watcher}>
-      {children}
-      <RingBanner />
-    </TimerWatcherContext>
-  );
+  return <TimerWatcherContext value={watcher}>{children}</TimerWatcherContext>;
 }

@@ -33,7 +33,7 @@ function Gates({ tool, children }: Props): ReactNode {
 export function ToolPage({ tool, header, children }: Props & { header: ReactNode }): ReactNode {
   return (
     <Tinted hue={tool.hue}>
-      <Page header={header}>
+      <Page header={header} toastAt="title">
         <CrashBoundary>
           <Gates tool={tool}>{children}</Gates>
         </CrashBoundary>

@@ -4,11 +4,14 @@ import { createStore } from 'zustand/vanilla';
 
 import { useLook } from '@/context/look';
 
+import { Alerts } from './Alerts';
 import { ExtraKeys, KeyTargetContext, type KeyTarget } from './ExtraKeys';
-import { ToastHost } from './ToastHost';
+import type { ToastPlace } from './ToastCard';
 
-/** The part of a page or sheet that the keyboard leaves free, with the toast and the extra number keys. */
-export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode {
+type Props = { toastAt: ToastPlace; children: ReactNode };
+
+/** The part of a page or sheet that the keyboard leaves free, with the alerts and the extra number keys. */
+export function AboveKeyboard({ toastAt, children }: Props): ReactNode {
   const { tw } = useLook();
   const [keyTarget] = useState(() => createStore<KeyTarget | null>(() => null));
   return (
@@ -16,7 +19,7 @@ export function AboveKeyboard({ children }: { children: ReactNode }): ReactNode 
       <KeyboardAvoidingView behavior="padding" style={tw('pointer-events-box-none flex-1')}>
         <View style={tw('pointer-events-box-none flex-1')}>
           {children}
-          <ToastHost />
+          <Alerts toastAt={toastAt} />
         </View>
         <ExtraKeys />
       </KeyboardAvoidingView>

@@ -1,9 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { RingBanner } from '@/components/timers/RingBanner';
 import { useLook } from '@/context/look';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -28,12 +28,14 @@ export function Overlay({ label, motion, onClose, children }: Props): ReactNode 
   const { tw } = useLook();
   const { width, height } = useWindowDimensions();
   const duration = useReducedMotion() ? 1 : 160;
+  // A tapped notification can open another screen, which this must not hang over.
+  const isFocused = useIsFocused();
   const [closing, setClosing] = useState<{ next?: () => void } | null>(null);
   const close: Close = (next) => setClosing((already) => already ?? { next });
   return (
     <Modal
       accessibilityLabel={label}
-      isVisible={!closing}
+      isVisible={isFocused && !closing}
       style={{ margin: 0 }}
       {...MOTIONS[motion]}
       animationInTiming={duration}
@@ -54,10 +56,7 @@ export function Overlay({ label, motion, onClose, children }: Props): ReactNode 
         closing?.next?.();
       }}
     >
-      <AboveKeyboard>
-        {children(close)}
-        <RingBanner />
-      </AboveKeyboard>
+      <AboveKeyboard toastAt="title">{children(close)}</AboveKeyboard>
     </Modal>
   );
 }

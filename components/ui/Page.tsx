@@ -1,18 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLook } from '@/context/look';
 
 import { AboveKeyboard } from './AboveKeyboard';
+import type { ToastPlace } from './ToastCard';
 
 /** The classes that centre a page's content and cap its width. */
 export const COLUMN = 'w-full max-w-[860px] self-center';
 
-type Props = { header: ReactNode; plain?: boolean; children: ReactNode };
+type Props = { header: ReactNode; plain?: boolean; toastAt?: ToastPlace; children: ReactNode };
 
 /** A whole screen, clear of the system bars and the keyboard. `plain` leaves out the accent line and circles. */
-export function Page({ header, plain, children }: Props): ReactNode {
+export function Page({ header, plain, toastAt = 'foot', children }: Props): ReactNode {
   const { tw } = useLook();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -29,7 +30,7 @@ export function Page({ header, plain, children }: Props): ReactNode {
           <View style={tw('absolute -left-18 top-30 h-[190px] w-[190px] rounded-full bg-accentGlow/8')} />
         </View>
       )}
-      <AboveKeyboard>
+      <AboveKeyboard toastAt={toastAt}>
         <View
           style={[
             tw('bg-bar', plain ? 'border-b border-outline' : 'border-b-2 border-accent/35'),
@@ -44,8 +45,10 @@ export function Page({ header, plain, children }: Props): ReactNode {
   );
 }
 
+type BodyProps = ScrollViewProps & { ref?: Ref<ScrollView> };
+
 /** A page's padded column. It fills the screen, so a `Stage` can take what is left, and scrolls if it must. */
-export function PageBody({ contentContainerStyle, ...rest }: ScrollViewProps): ReactNode {
+export function PageBody({ contentContainerStyle, ...rest }: BodyProps): ReactNode {
   const { tw } = useLook();
   return (
     <ScrollView
