@@ -41,11 +41,11 @@ export function Slider({ label, value, spoken, min, max, step, nudge, onChange }
         aria-valuenow={value}
         aria-valuetext={spoken}
         style={tw('h-11 flex-1')}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        // The library takes a value of 0 for no value, and draws it at the left end.
+        value={value - min}
+        maximumValue={max - min}
         step={step}
-        onValueChange={onChange}
+        onValueChange={(fromMin) => onChange(min + fromMin)}
         minimumTrackTintColor={colours.accent}
         maximumTrackTintColor={colours.edge}
         thumbTintColor={colours.accent}
