@@ -7,6 +7,9 @@ import { useLook } from '@/context/look';
 
 type Props = { isGood: boolean; verdict: string | null; remarks: (string | false | null)[] };
 
+/** A line never breaks between a number and its unit. */
+const unbroken = (text: string): string => text.replace(/(\d) /g, '$1\u00a0');
+
 /** Says in words what the colour and the bubble show. It keeps its height, so that the instrument stays still. */
 export function Advice({ isGood, verdict, remarks }: Props): ReactNode {
   const { tw } = useLook();
@@ -14,9 +17,7 @@ export function Advice({ isGood, verdict, remarks }: Props): ReactNode {
   return (
     <View style={tw('min-h-15 items-center gap-0.5')}>
       <View style={tw('max-w-full flex-row items-center gap-1.5')}>
-        {verdict !== null && (
-          <Icon name={isGood ? 'checkmark-circle' : 'arrow-up-circle-outline'} tone={tone} />
-        )}
+        {isGood && <Icon name="checkmark-circle" tone={tone} />}
         <Text
           testID="advice"
           kind="heading"
@@ -25,11 +26,11 @@ export function Advice({ isGood, verdict, remarks }: Props): ReactNode {
           maxFontSizeMultiplier={1.3}
           style={tw('shrink')}
         >
-          {verdict ?? 'Waiting for the sensor'}
+          {unbroken(verdict ?? 'Waiting for the sensor')}
         </Text>
       </View>
       <Text kind="small" centred maxFontSizeMultiplier={1.3}>
-        {remarks.filter(Boolean).join(' · ')}
+        {unbroken(remarks.filter(Boolean).join(' · '))}
       </Text>
     </View>
   );

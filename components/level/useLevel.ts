@@ -69,7 +69,7 @@ export function useLevel({ findFace, missOf }: Options): Level {
     const up = smooth(latest.current?.up ?? null, sample);
     const face = findFace(up, latest.current?.face);
     latest.current = { up, face };
-    if (isHeld) return;
+    if (isHeld && live.getState()) return;
 
     const reading = readTilt(up, face, corrections, zero);
     const { x, y } = missOf(reading);

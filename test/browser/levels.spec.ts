@@ -60,6 +60,9 @@ test('a held reading is saved with a note and outlasts a restart', async ({ page
   await button(page, 'Options').click();
   await page.getByLabel('Length').fill('60 cm');
   await button(page, 'Close').click();
+  await phone.hold(turned(90));
+  await expect(page.getByTestId('advice')).toHaveText('Level');
+  await expect(page.getByText('Raise the')).toBeHidden();
   await phone.hold(turned(90.4));
   await expect(page.getByText('Raise the left end 4.2 mm')).toBeVisible();
 

@@ -6,7 +6,7 @@ import { Segments } from '@/components/ui/Segments';
 import { useSetting } from '@/context/records';
 import { SPAN_RULES } from '@/lib/level/slope';
 
-import { spelledOut } from './gradient';
+import { namesItsUnit, spelledOut } from './gradient';
 import type { Aim } from './useAim';
 
 const TARGETS = {
@@ -41,7 +41,7 @@ export function AimOptions({ aim: { choices, choose, span, target } }: { aim: Ai
       />
       <NumberField
         label="Target slope"
-        suffix={choices.unit}
+        suffix={namesItsUnit(choices.target) ? undefined : choices.unit}
         hint="Such as 2% or 1:40. Leave it empty for level"
         value={choices.target}
         amount={target}

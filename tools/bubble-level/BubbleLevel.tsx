@@ -22,7 +22,7 @@ export function BubbleLevel(): ReactNode {
     const { value, unit, text } = aim.gradientAt(reading);
     const details = detailsFrom({
       Phone: `Resting ${placeOf(reading.face)}`,
-      Advice: aim.spanText || !aim.isMet(reading) ? aim.instructionAt(reading) : null,
+      Advice: aim.instructionAt(reading),
       Length: aim.spanText,
       Target: aim.targetText,
     });

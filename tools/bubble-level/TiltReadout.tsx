@@ -21,8 +21,7 @@ export function TiltReadout({ level, aim, roomy }: { level: Level; aim: Aim; roo
         isGood={isMet}
         verdict={isMet ? success : instruction}
         remarks={[
-          // Half a degree is still 5 mm over a 600 mm shelf.
-          isMet && aim.spanText && instruction,
+          isMet && instruction,
           aim.spanText && `Length ${aim.spanText}`,
           aim.targetText && `Target ${aim.targetText}`,
           reading?.isRelative === true && 'From your zero',

@@ -12,6 +12,8 @@ import { bubbleTravel, LEVEL_WITHIN_DEG } from '@/lib/level/tilt';
 
 const NUMBERED = [1, 2, 5, 10, 45];
 const UNNUMBERED = [0.5, 1.5, 3, 4, 7.5, 15, 20];
+/** On a short vial the others would run together. */
+const SPARSE = { marks: [2, 10, 45], belowReach: 90 };
 const RIM = 12;
 const SCALE_HEIGHT = 34;
 
@@ -80,7 +82,7 @@ export function Vial({ width, height, axis, miss }: Props): ReactNode {
         <Path d={gates.join('')} stroke={deep} strokeWidth={2.5} />
         <Path d={ticks(bothWays(UNNUMBERED), 5)} stroke={colours.quiet} />
         <Path d={ticks([0, ...bothWays(NUMBERED)], 9)} stroke={colours.secondary} strokeWidth={1.5} />
-        {[0, ...bothWays(NUMBERED)].map((degrees) => (
+        {[0, ...bothWays(reach < SPARSE.belowReach ? SPARSE.marks : NUMBERED)].map((degrees) => (
           <Numeral key={degrees} x={at(degrees)} y={height - 12} turn={axis === 'y' ? 90 : 0}>
             {Math.abs(degrees)}
           </Numeral>

@@ -1,7 +1,7 @@
 import { toDegrees, toRadians } from '@/lib/angles';
 import type { DecimalMark } from '@/lib/device/system';
 import { readAmount, type Amount } from '@/lib/numbers/amount';
-import { formatFixed, formatRounded } from '@/lib/numbers/format';
+import { formatFixed, formatRounded, withSymbol } from '@/lib/numbers/format';
 import { problem } from '@/lib/numbers/unreadable';
 import { roundTo } from '@/lib/rounding';
 
@@ -18,16 +18,13 @@ const STEEPEST_TARGET_DEG = 45;
 /** A rise over a run has no meaning from the vertical on. */
 const STEEPEST_RUN_DEG = 89;
 
-const labelled = (number: string, unit: GradientUnit): string =>
-  unit.length === 1 ? number + unit : `${number} ${unit}`;
-
 export type Gradient = { value: number; unit: GradientUnit; text: string };
 
 export function gradientOf(degrees: number, wanted: GradientUnit, mark: DecimalMark): Gradient {
   const size = Math.abs(degrees);
   const unit = size > STEEPEST_RUN_DEG ? '°' : wanted;
   const value = roundTo(unit === '°' ? size : Math.tan(toRadians(size)) * RUNS[unit], DECIMALS[unit]);
-  return { value, unit, text: labelled(formatFixed(value, DECIMALS[unit], mark), unit) };
+  return { value, unit, text: withSymbol(formatFixed(value, DECIMALS[unit], mark), unit) };
 }
 
 const WRITTEN_UNITS: [RegExp, GradientUnit][] = [
@@ -41,7 +38,7 @@ function readDegrees(text: string, fieldUnit: GradientUnit, mark: DecimalMark): 
   const written = WRITTEN_UNITS.find(([pattern]) => pattern.test(text));
   const unit = written?.[1] ?? fieldUnit;
   if (!written && unit !== 'in/ft' && /^\d+\s*\/\s*\d+$/.test(text)) {
-    return problem(`Is that a ratio? Type ${text.replace('/', ':')}, or ${labelled(text, unit)}`);
+    return problem(`Is that a ratio? Type ${text.replace('/', ':')}, or ${withSymbol(text, unit)}`);
   }
   const terms = written ? [text.replace(written[0], '')] : text.split(/:|in(?=\s*[\d.,])/i);
   if (terms.length > 2) return problem('A ratio has two numbers, as in 1:40');
@@ -66,6 +63,8 @@ export function readTarget(text: string, fieldUnit: GradientUnit, mark: DecimalM
     : amount;
 }
 
+export const namesItsUnit = (text: string): boolean => /[a-z:%°º]/i.test(text);
+
 /** The target's text with its unit spelled out, so that it keeps its meaning away from the field. */
 export const spelledOut = (text: string, fieldUnit: GradientUnit): string =>
-  text.trim() === '' || /[a-z:%°º]/i.test(text) ? text.trim() : labelled(text.trim(), fieldUnit);
+  text.trim() === '' || namesItsUnit(text) ? text.trim() : withSymbol(text.trim(), fieldUnit);

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { useSetting } from '@/context/records';
 import { useChoices } from '@/hooks/useChoices';
 import { useNumbers } from '@/hooks/useNumbers';
-import { formatRise, SPAN_RULES } from '@/lib/level/slope';
+import { formatRise, formatSpan, SPAN_RULES } from '@/lib/level/slope';
 import { isLevel, worstOf, type Tilt } from '@/lib/level/tilt';
 import type { Amount } from '@/lib/numbers/amount';
 import { defineChoicesPerSystem } from '@/lib/records/choices';
@@ -33,30 +33,35 @@ export type Aim = {
   missOf: (tilt: Tilt) => Tilt;
   isMet: (tilt: Tilt) => boolean;
   gradientAt: (tilt: Tilt) => Gradient;
-  instructionAt: (tilt: Tilt) => string;
+  /** Null when there is nothing left to do. */
+  instructionAt: (tilt: Tilt) => string | null;
 };
 
 export function useAim(): Aim {
   const [system] = useSetting('unitSystem');
-  const { read, rounded, mark } = useNumbers();
+  const { read, mark } = useNumbers();
   const [choices, choose] = useChoices(CHOICES[system]);
   const span = read(choices.span, SPAN_RULES[system]);
   const target = readTarget(choices.target, choices.unit, mark);
   const length = span.kind === 'value' ? span.value : null;
   const targetDeg = target.kind === 'value' ? target.value : 0;
+  const isMet = (tilt: Tilt): boolean => isLevel(worstOf(missTowards(tilt, targetDeg)));
   return {
     choices,
     choose,
     span,
     target,
-    spanText: length === null ? null : `${rounded(length, 2)} ${SPAN_RULES[system].unit}`,
+    spanText: formatSpan(span, system, mark),
     targetText: targetDeg > 0 ? spelledOut(choices.target, choices.unit) : null,
     missOf: (tilt) => missTowards(tilt, targetDeg),
-    isMet: (tilt) => isLevel(worstOf(missTowards(tilt, targetDeg))),
+    isMet,
     gradientAt: (tilt) => gradientOf(tilt[steeperAxis(tilt)], choices.unit, mark),
     instructionAt: (tilt) => {
       const { end, rise } = liftFor(tilt, targetDeg, length);
-      return `Raise the ${end} end${rise === null ? '' : ` ${formatRise(rise, system, mark)}`}`;
+      if (rise === null) return isMet(tilt) ? null : `Raise the ${end} end`;
+      // Half a degree is still 5 mm over a 600 mm shelf, so any rise that shows is given.
+      const amount = formatRise(rise, system, mark);
+      return isMet(tilt) && !/[1-9]/.test(amount) ? null : `Raise the ${end} end ${amount}`;
     },
   };
 }

@@ -10,7 +10,7 @@ import { useSetting } from '@/context/records';
 import { useChoices } from '@/hooks/useChoices';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
-import { SPAN_RULES } from '@/lib/level/slope';
+import { formatSpan, SPAN_RULES } from '@/lib/level/slope';
 import { flatFaceOf, type Tilt } from '@/lib/level/tilt';
 import { defineChoicesPerSystem } from '@/lib/records/choices';
 import { detailsFrom } from '@/lib/records/entry';
@@ -42,7 +42,14 @@ export function SurfaceLevel(): ReactNode {
         value: roundTo(reading.x, 1),
         value2: roundTo(reading.y, 1),
         unit: '°',
-        details: [...detailsFrom({ Advice: instructionAt(reading) }), ...level.detailsOf(reading)],
+        details: [
+          ...detailsFrom({
+            Advice: instructionAt(reading),
+            Width: formatSpan(spans.x, system, mark),
+            Length: formatSpan(spans.y, system, mark),
+          }),
+          ...level.detailsOf(reading),
+        ],
       }
     );
   });
