@@ -59,12 +59,14 @@ test.each([
   ['  CAFE  ', ['a']],
   ['230 supply', ['b']],
   ['bathroom ruler', ['b']],
+  ['paint', ['a']],
+  ['magnetic', ['b']],
   ['shelf supply', []],
   ['', ['a', 'b']],
 ])('searching for "%s" finds %j', (query, ids) => {
   const entries = [
-    entry({ id: 'a', note: 'Café shelf' }),
-    entry({ id: 'b', text: 'Supply\n230 V', jobId: 'j' }),
+    entry({ id: 'a', note: 'Café shelf', purchases: [{ item: 'Paint', pack: 'tin', count: 1 }] }),
+    entry({ id: 'b', text: 'Supply\n230 V', jobId: 'j', details: [{ label: 'North', value: 'Magnetic' }] }),
   ];
   expect(searchEntries(entries, [BATHROOM], query).map(({ id }) => id)).toEqual(ids);
 });

@@ -9,13 +9,15 @@ const folded = new WeakMap<NotebookEntry, string>();
 function wordsOf(entry: NotebookEntry): string {
   let words = folded.get(entry);
   if (words === undefined) {
-    words = foldText(`${entry.headline} ${entry.note} ${entry.text ?? ''} ${toolById(entry.toolId).name}`);
+    const { headline, note, text, toolId, details, purchases } = entry;
+    const particulars = [...details.map(({ value }) => value), ...purchases.map(({ item }) => item)];
+    words = foldText([headline, note, text, toolById(toolId).name, ...particulars].join(' '));
     folded.set(entry, words);
   }
   return words;
 }
 
-/** The entries that hold every word typed, in their reading, note, text, tool or job. */
+/** The entries that hold every word typed, in their reading, details, note, text, tool or job. */
 export function searchEntries(
   entries: readonly NotebookEntry[],
   jobs: readonly Job[],
