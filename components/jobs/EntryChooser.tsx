@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { EntryList } from '@/components/notebook/EntryList';
@@ -15,9 +15,12 @@ export function EntryChooser({ jobId }: { jobId: string }): ReactNode {
   const { notebook } = useRecords();
   const { entries } = useStore(notebook);
   // A tick made by mistake is undone by sending the entry back to the job that it came from.
-  const [origins] = useState(
-    () => new Map(entries.map((entry) => [entry.id, entry.jobId === jobId ? null : entry.jobId])),
-  );
+  const origins = useRef(new Map<string, string | null>());
+
+  function toggle({ id, jobId: from }: NotebookEntry): void {
+    if (from !== jobId) origins.current.set(id, from);
+    void notebook.edit([id], { jobId: from === jobId ? (origins.current.get(id) ?? null) : jobId });
+  }
 
   function renderRow(entry: NotebookEntry): ReactNode {
     const isIn = entry.jobId === jobId;
@@ -27,9 +30,7 @@ export function EntryChooser({ jobId }: { jobId: string }): ReactNode {
         aria-checked={isIn}
         label={spokenSummary(entry)}
         style={tw('rounded-2xl border bg-card', isIn ? 'border-accent' : 'border-outline')}
-        onPress={() =>
-          void notebook.edit([entry.id], { jobId: isIn ? (origins.get(entry.id) ?? null) : jobId })
-        }
+        onPress={() => toggle(entry)}
       >
         <EntrySummary entry={entry}>
           <Icon

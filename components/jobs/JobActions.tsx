@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +8,7 @@ import { goBack } from '@/components/ui/PageHeader';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
+import { usePush } from '@/hooks/usePush';
 import { withCurrent, type Job } from '@/lib/records/jobs';
 
 import { JobNameSheet } from './JobNameSheet';
@@ -16,6 +16,7 @@ import { JobNameSheet } from './JobNameSheet';
 export function JobActions({ job }: { job: Job }): ReactNode {
   const { tw } = useLook();
   const { jobs, notebook } = useRecords();
+  const push = usePush();
   const hasEntries = useStore(notebook, ({ entries }) => entries.length > 0);
   const [asking, setAsking] = useState<'name' | 'delete' | null>(null);
   const stopAsking = (): void => setAsking(null);
@@ -42,7 +43,7 @@ export function JobActions({ job }: { job: Job }): ReactNode {
         <Button
           label="Choose entries"
           disabled={!hasEntries}
-          onPress={() => router.push({ pathname: '/jobs/[id]', params: { id: job.id, view: 'choose' } })}
+          onPress={() => push({ pathname: '/jobs/[id]', params: { id: job.id, view: 'choose' } })}
           icon="checkmark-circle-outline"
           fill="outline"
           size="small"

@@ -50,6 +50,7 @@ export function JobFolders({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         style={tw('-mx-4')}
         contentContainerStyle={tw('gap-2 px-4')}
       >

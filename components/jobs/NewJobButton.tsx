@@ -1,16 +1,21 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { useDevice } from '@/context/device';
 import { useRecords } from '@/context/records';
 import { withCurrent } from '@/lib/records/jobs';
 
 import { JobNameSheet } from './JobNameSheet';
 
+/** In less, at the usual text size, the button's words would crowd out the page's title. */
+const WIDTH_FOR_WORDS = 350;
+
 export function NewJobButton(): ReactNode {
   const { newId } = useDevice();
   const { jobs } = useRecords();
+  const { width, fontScale } = useWindowDimensions();
   const [isNaming, setIsNaming] = useState(false);
 
   function create(name: string): void {
@@ -19,9 +24,14 @@ export function NewJobButton(): ReactNode {
     router.push(`/jobs/${id}`);
   }
 
+  const button = { label: 'New job', fill: 'soft', onPress: () => setIsNaming(true) } as const;
   return (
     <>
-      <Button label="New job" icon="add" fill="soft" size="small" onPress={() => setIsNaming(true)} />
+      {width / fontScale < WIDTH_FOR_WORDS ? (
+        <IconButton icon="folder-outline" {...button} />
+      ) : (
+        <Button icon="add" size="small" {...button} />
+      )}
       {isNaming && <JobNameSheet onName={create} onClose={() => setIsNaming(false)} />}
     </>
   );

@@ -36,6 +36,7 @@ export function EntryPage({
   const equivalent = useEquivalent(entry);
   const tool = toolById(entry.toolId);
   const text = textBeyondHeadline(entry);
+  const note = <NoteField entry={entry} autoFocus={startsInNote} />;
   const header = (
     <PageHeader title={tool.name}>
       <ShareButton title={tool.name} entries={[entry]} />
@@ -60,9 +61,11 @@ export function EntryPage({
               </Text>
             )}
           </GradientCard>
+          {/* Under a photo, the keyboard would hide it. */}
+          {startsInNote && note}
           <EntryPicture path={entry.imageUri} />
           <Handoffs entry={entry} />
-          <NoteField entry={entry} autoFocus={startsInNote} />
+          {!startsInNote && note}
           <JobRow entry={entry} />
           <Facts title="To buy" facts={shoppingList([entry])} />
           <Facts title="Details" facts={entry.details} />

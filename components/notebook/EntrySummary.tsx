@@ -42,7 +42,9 @@ export function EntrySummary({ entry, children }: { entry: NotebookEntry; childr
             {entry.note}
           </Text>
         )}
-        <Text kind="caption">{[tool.name, time, jobName].filter(Boolean).join(' · ')}</Text>
+        <Text kind="caption" numberOfLines={2}>
+          {[tool.name, time, jobName].filter(Boolean).join(' · ')}
+        </Text>
       </View>
       {entry.imageUri !== null && <Thumbnail path={entry.imageUri} size={52} />}
       {children}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { useHardware } from '@/context/device';
 import { useLook } from '@/context/look';
 import { useCopy } from '@/hooks/useCopy';
 import { useNumbers } from '@/hooks/useNumbers';
+import { usePush } from '@/hooks/usePush';
 import { availabilityOf } from '@/lib/availability';
 import { handoffsOf } from '@/lib/notebook/handoffs';
 import type { NotebookEntry } from '@/lib/records/entry';
@@ -17,6 +17,7 @@ export function Handoffs({ entry }: { entry: NotebookEntry }): ReactNode {
   const { tw } = useLook();
   const hardware = useHardware();
   const copy = useCopy();
+  const push = usePush();
   const handoffs = handoffsOf(entry, useNumbers().mark).filter(
     ({ toolId }) => availabilityOf(toolById(toolId), hardware).available,
   );
@@ -36,7 +37,7 @@ export function Handoffs({ entry }: { entry: NotebookEntry }): ReactNode {
           key={label}
           label={label}
           icon={toolById(toolId).icon}
-          onPress={() => router.push({ pathname: '/tools/[id]', params: { ...params, id: toolId } })}
+          onPress={() => push({ pathname: '/tools/[id]', params: { ...params, id: toolId } })}
           {...look}
         />
       ))}

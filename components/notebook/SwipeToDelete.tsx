@@ -22,7 +22,7 @@ export function SwipeToDelete({ onPress, onDelete, ...rest }: Props): ReactNode 
     .activeOffsetX(-12)
     .failOffsetY([-12, 12])
     .onUpdate(({ translationX }) => shift.set(Math.min(0, translationX)))
-    .onEnd(({ translationX }) => translationX < -DELETE_DISTANCE && onDelete())
+    .onEnd(({ translationX }, isFinished) => isFinished && translationX < -DELETE_DISTANCE && onDelete())
     .onFinalize(() => shift.set(withTiming(0)));
   return (
     <View style={tw('justify-center')}>

@@ -27,7 +27,7 @@ export function ToolHeader({ tool, onGuide, onSave }: Props): ReactNode {
       >
         {tool.isEstimate && <Badge>Estimate</Badge>}
         <Icon name="help-circle-outline" size={13} tone="quiet" />
-        <Text kind="badge" tone="quiet">
+        <Text kind="badge" tone="quiet" maxFontSizeMultiplier={1.5}>
           How to use
         </Text>
       </Tappable>
@@ -40,7 +40,7 @@ export function ToolHeader({ tool, onGuide, onSave }: Props): ReactNode {
         <IconButton
           label="Calibrate"
           icon="locate-outline"
-          onPress={() => router.push(`/calibrate/${tool.id}`)}
+          onPress={() => router.navigate(`/calibrate/${tool.id}`)}
         />
       )}
       {tool.saves && <IconButton label="Save" icon="save-outline" fill="solid" onPress={onSave} />}

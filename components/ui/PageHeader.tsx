@@ -19,7 +19,14 @@ export function PageTitle({ children }: { children: string }): ReactNode {
   return (
     <View style={tw('flex-row items-center gap-1.5')}>
       <View style={tw('h-2.5 w-2.5 rounded-full bg-accent')} />
-      <Text kind="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.3} style={tw('shrink')}>
+      <Text
+        kind="title"
+        role="heading"
+        aria-level={1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={tw('shrink')}
+      >
         {children}
       </Text>
     </View>

@@ -17,6 +17,7 @@ export function SearchField(props: Props): ReactNode {
       <Icon name="search-outline" size={18} tone="quiet" />
       <Input
         placeholder={label}
+        maxFontSizeMultiplier={1.5}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"

@@ -75,7 +75,35 @@ test('a failed save says so, and is stored once there is room', async ({ page, p
   await expect(page.getByTestId('readout')).toHaveText('0.0°');
 
   await phone.setStorageFull(false);
+  await page.getByTestId('toast').click();
   await button(page, 'Star Bubble level').click();
+  await phone.open('/notebook');
+  await expect(page.getByTestId('entry')).toHaveCount(1);
+});
+
+test('a double tap opens one screen, and the toast leaves a tool’s controls free', async ({
+  page,
+  phone,
+}) => {
+  const doubleTap = (name) => button(page, name).evaluate((element) => [element.click(), element.click()]);
+  await phone.open('/tools/bubble-level');
+  await doubleTap('Calibrate');
+  await expect(button(page, 'Measure')).toBeVisible();
+  await button(page, 'Back').click();
+  await phone.hold(FLAT);
+  await doubleTap('Save');
+  const [toast, back, save] = await Promise.all(
+    [page.getByTestId('toast'), button(page, 'Back'), button(page, 'Save')].map((each) => each.boundingBox()),
+  );
+  expect(toast.x).toBeGreaterThan(back.x + back.width);
+  expect(toast.x + toast.width).toBeLessThan(save.x);
+  expect(toast.y + toast.height).toBeLessThan(save.y + save.height + 8);
+
+  await button(page, 'Add note').click();
+  await doubleTap('Convert');
+  await expect(page.getByRole('heading', { name: 'Unit converter' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Delete entry')).toBeVisible();
   await phone.open('/notebook');
   await expect(page.getByTestId('entry')).toHaveCount(1);
 });
@@ -86,6 +114,12 @@ test('damaged data is reported, and not shown as an empty notebook', async ({ pa
   await phone.restart();
   await expect(page.getByText('Some saved data could not be read')).toBeVisible();
   await expect(page.getByText('No saved measurements yet.')).toBeHidden();
+
+  await button(page, 'Dismiss').click();
+  await expect(page.getByText('No entry could be read')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('search')).toBeVisible();
+  await expect(page.getByText('Some saved data could not be read')).toBeHidden();
 });
 
 test('settings outlast a restart, and clear the notebook after asking', async ({ page, phone }) => {
