@@ -4,6 +4,7 @@ import {
   formatInches,
   formatNumber,
   formatPoundsAndOunces,
+  thousandsOf,
 } from './format';
 
 test.each([
@@ -46,3 +47,13 @@ test.each([
 ])('%d ounces print as %s', (ounces, text) => expect(formatPoundsAndOunces(ounces, ',')).toBe(text));
 
 test('a reading that rounds to zero has no sign', () => expect(formatFixed(-0.04, 1, ',')).toBe('0,0'));
+
+it.each([
+  ['5280', '5280'],
+  ['1611.3125', '1611.3125'],
+  ['63360', '63|360'],
+  ['-273150,12345', '-273|150,12345'],
+  ['+1609344%', '+1|609|344%'],
+  ['0.000123456', '0.000123456'],
+  ['9.46073e15', '9.46073e15'],
+])('cuts %s at its thousands', (number, groups) => expect(thousandsOf(number).join('|')).toBe(groups));

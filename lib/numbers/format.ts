@@ -24,6 +24,15 @@ export function formatNumber(value: number, mark: DecimalMark, digits: number = 
   return (isHuge ? rounded.toExponential().replace('+', '') : String(rounded)).replace('.', mark);
 }
 
+/** A printed number cut at its thousands, as 12, 345 and 678.9. Four digits read well enough whole. */
+export function thousandsOf(number: string): string[] {
+  const long = /^([+-]?\d{5,})(.*)/.exec(number);
+  if (!long) return [number];
+  const groups = long[1].split(/\B(?=(?:\d{3})+$)/);
+  groups[groups.length - 1] += long[2];
+  return groups;
+}
+
 /** Degrees of angle, primes and per cent sit against their number; other symbols follow a space. */
 export function withSymbol(number: string, symbol: string): string {
   return /^[°′″%]?$/.test(symbol) ? number + symbol : `${number} ${symbol}`;

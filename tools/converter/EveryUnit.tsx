@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColumns } from '@/components/home/TileGrid';
+import { Grouped } from '@/components/ui/Grouped';
 import { Tappable } from '@/components/ui/Tappable';
 import { SectionLabel, Text } from '@/components/ui/Text';
+import { TEXT_KINDS } from '@/constants/typography';
 import { useLook } from '@/context/look';
 import { useCopy } from '@/hooks/useCopy';
 import { useNumbers } from '@/hooks/useNumbers';
@@ -15,7 +17,7 @@ import { outcomeOf } from './outcome';
 
 const DIGITS = 7;
 /** Longer numbers are set smaller, to stay on one line on a small phone. */
-const ROOMY_LENGTH = 12;
+const ROOMY_LENGTH = 11;
 
 type CellProps = { unit: Unit; number: string | null; isResult: boolean };
 
@@ -23,6 +25,7 @@ function Cell({ unit: { name, symbol }, number, isResult }: CellProps): ReactNod
   const { tw } = useLook();
   const copy = useCopy();
   const fill = isResult ? 'border-accent/40 bg-accent/10' : 'border-outline bg-card';
+  const kind = number && number.length > ROOMY_LENGTH ? 'strong' : 'heading';
   return (
     <Tappable
       label={`${number ?? 'No amount in'} ${name}`}
@@ -30,12 +33,8 @@ function Cell({ unit: { name, symbol }, number, isResult }: CellProps): ReactNod
       style={tw('grow rounded-2xl border px-3 py-2.5', fill)}
       onPress={() => number && copy(withSymbol(number, symbol))}
     >
-      <Text
-        kind={number && number.length > ROOMY_LENGTH ? 'strong' : 'heading'}
-        tone={isResult ? 'accentInk' : 'ink'}
-        tabular
-      >
-        {number ?? '–'}
+      <Text kind={kind} tone={isResult ? 'accentInk' : 'ink'} tabular>
+        <Grouped number={number ?? '–'} fontSize={TEXT_KINDS[kind].size} />
       </Text>
       <Text kind="caption">{symbol === name ? name : `${symbol} · ${name}`}</Text>
     </Tappable>
