@@ -66,15 +66,25 @@ function whyNoPair(text: string): string {
   return 'That is not a latitude and a longitude. Write them like 51.5074, -0.1278';
 }
 
-/** Takes plain capitals. Gives the one place that the text can mean, or else why it cannot be read. */
-export function readPair(capitals: string): Place | string {
-  const text = capitals
+/** Turns the words and marks that people and apps write into the few that `ANGLE` knows. */
+const tidied = (capitals: string): string =>
+  capitals
     .replace(/"?\bLAT(ITUDE)?(?![A-Z])["\s.:=]*/g, 'y')
     .replace(/"?\b(LONGITUDE|LONG?|LNG)(?![A-Z])["\s.:=]*/g, 'x')
-    .replace(/[()[\]{}<> ]+/g, ' ')
+    .replace(/(?<![A-Z])(NORTH|SOUTH|EAST|WEST)(?![A-Z])/g, (side) => side[0])
+    .replace(/(\d) ?DEG(REES?)?/g, '$1°')
+    .replace(/(\d) ?MIN(UTES?)?/g, "$1'")
+    .replace(/(\d) ?SEC(ONDS?)?/g, '$1"')
+    // Charts and flight plans write 51-30-26N.
+    .replace(/(?<![\d.,])\d+(-\d\d){1,2}(\.\d+)? ?[NSEW]/g, (angle) => angle.replace(/-/g, ':'))
+    .replace(/(^|[ ,;+-])\.(?=\d)/g, (_, before: string) => `${before}0.`)
+    .replace(/[()[\]{}<>& ]+/g, ' ')
     .replace(/^ ?(["'])(.*)\1 ?$/, '$2')
     .replace(/^ |[ .,;]+$/g, '');
 
+/** Takes plain capitals. Gives the one place that the text can mean, or else why it cannot be read. */
+export function readPair(capitals: string): Place | string {
+  const text = tidied(capitals);
   const word = text.match(/[A-Z]+/g)?.find((letters) => !/^[NSEW]$/.test(letters));
   if (word === 'O') return '“O” is east in some languages and west in others. Use E or W';
   if (word) return `“${word.toLowerCase()}” is not part of a position. Give only the coordinates`;

@@ -6,13 +6,19 @@ import { readPair } from './read-pair';
 
 const LONGEST_PAIR = 200;
 const DEGREES = String.raw`(-?\d+(?:\.\d+)?)`;
+const PAIR = `${DEGREES},[+ ]?${DEGREES}`;
+/** A map app's Share button puts the place's name before its link. */
+const LINK = /\b(?:geo:|https?:|www\.).*/i;
 
 /** Where links keep a position. A pin comes before the middle of the view, which may be somewhere else. */
 const IN_LINKS = [
   `.*!3d${DEGREES}!4d${DEGREES}`,
   `[?&]mlat=${DEGREES}&mlon=${DEGREES}`,
-  `[?&](?:q|query|ll|coordinate)=${DEGREES},[+ ]?${DEGREES}[+ ]?(?:$|[&(#])`,
-  `/maps/@${DEGREES},${DEGREES}`,
+  `[?&](?:q|query|coordinate|destination|daddr)=(?:loc:)?${PAIR}[+ ]?(?:$|[&(#])`,
+  `/maps/(?:place|search)/${PAIR}(?:$|[/?])`,
+  `[?&]ll=${PAIR}(?:$|[&#])`,
+  `/maps/@${PAIR}`,
+  `#map=[\\d.]+/${DEGREES}/${DEGREES}`,
   // A search for an address is written geo:0,0?q=…
   `^geo: ?(?![0.]+,[0.]+\\?q=)${DEGREES}, ?${DEGREES}(?:,[-\\d.]+)?(?:$|[;?])`,
 ].map((pattern) => new RegExp(pattern, 'i'));
@@ -30,7 +36,8 @@ function readLink(link: string): Place | string {
 export function readPlace(text: string): Place | string {
   const plain = plainCharacters(text);
   if (plain === '') return 'Enter a latitude and a longitude';
-  if (/^(geo|https?):/i.test(plain)) return readLink(plain);
+  const link = LINK.exec(plain);
+  if (link) return readLink(link[0]);
   if (plain.length > LONGEST_PAIR) return 'That is too long. Give only the coordinates';
   const capitals = plain.toUpperCase();
   return readGridReference(capitals) ?? readPair(capitals);
