@@ -30,6 +30,7 @@ export function formatDistance(metres: number, system: UnitSystem, mark: Decimal
 /** Always in metres, as receivers and the warning state it, with feet beside it for those who use them. */
 export function formatAccuracy(metres: number | null, system: UnitSystem): string {
   if (metres === null) return UNKNOWN;
-  const metric = `±${Math.ceil(metres)} m`;
-  return system === 'metric' ? metric : `${metric} (${formatLength(metres, system).replace(' ', '\u00a0')})`;
+  const whole = Math.ceil(metres);
+  const metric = `±${whole} m`;
+  return system === 'metric' ? metric : `${metric} (${formatLength(whole, system).replace(' ', '\u00a0')})`;
 }

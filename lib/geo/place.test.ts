@@ -36,4 +36,5 @@ test.each([
 test('tells unknown from zero, and never flatters the accuracy', () => {
   expect([formatLength(null, 'metric'), formatLength(-0.2, 'metric')]).toEqual(['Unknown', '0 m']);
   expect([formatAccuracy(null, 'metric'), formatAccuracy(50.2, 'metric')]).toEqual(['Unknown', '±51 m']);
+  expect(formatAccuracy(3.1, 'imperial')).toBe('±4 m (13\u00a0ft)');
 });

@@ -9,7 +9,9 @@ function listen() {
       return () => (phone.watch = null);
     },
   };
-  phone.stop = signalOf(receiver).listen((signal) => (phone.signal = signal));
+  const stream = signalOf(receiver);
+  phone.start = () => (phone.stop = stream.listen((signal) => (phone.signal = signal)));
+  phone.start();
   return phone;
 }
 
@@ -40,6 +42,15 @@ test('distrusts a cached fix, but not live ones on a phone whose clock is fast',
   expect(phone.signal.status).toBe('stale');
   phone.watch.take({ at: Date.now() - 299_000 });
   expect(phone.signal.status).toBe('good');
+});
+
+test('a fix is stale from the first moment back after a long pause', async () => {
+  const phone = listen();
+  phone.watch.take({});
+  phone.stop();
+  await pass(3600);
+  phone.start();
+  expect(phone.signal).toMatchObject({ status: 'stale', staleMs: 3_600_000 });
 });
 
 test('starts again after location has been switched off and on', async () => {

@@ -25,11 +25,11 @@ export function signalOf(receiver: LocationReceiver): Stream<Signal> {
   // Kept between listens, so that the last fix is still there after a spell in the background.
   let fix: Fix | null = null;
   let takenAt = 0;
+  let service: LocationService = 'precise';
 
   return {
     listen(onSignal) {
       let startedAt = Date.now();
-      let service: LocationService = 'precise';
       let previousAt = Infinity;
       let hasFailed = false;
       let isListening = true;
@@ -82,6 +82,8 @@ export function signalOf(receiver: LocationReceiver): Stream<Signal> {
         report();
       }
 
+      // Now, not when the phone answers: a fix from before the pause must never pass for a fresh one.
+      report();
       stopWatch = receiver.listen(take, fail);
       void check();
       // Android's quick settings switch location on and off without telling the app.
