@@ -61,8 +61,8 @@ test('true north needs a place or a declination, and is labelled magnetic until 
   await phone.setFaulty('location', false);
   await press(page, 'Cancel');
   await press(page, 'Use my location');
-  // NOAA's test value for this place and day is 68.78°.
-  await phone.emit('location', { lat: -80, lon: -120 });
+  // NOAA's test value for this place and day is 68.78°. An approximate fix can be this old.
+  await phone.emit('location', { lat: -80, lon: -120, at: Date.parse('2025-01-01T11:45:00Z') });
   await expect(page.getByTestId('readout')).toHaveText('79° E');
   await expect.poll(() => phone.inUse()).not.toContain('location');
 

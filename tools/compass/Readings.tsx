@@ -40,7 +40,7 @@ function Status({ compass }: Props): ReactNode {
       )}
     >
       {warns && <Icon name="warning" size={15} tone="warning" />}
-      <Text kind="small" tone={warns ? 'warning' : 'quiet'} style={tw('shrink')}>
+      <Text kind="small" tone={warns ? 'warning' : 'quiet'} centred={!warns} style={tw('shrink')}>
         {status}
       </Text>
     </View>
