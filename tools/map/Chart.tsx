@@ -24,6 +24,9 @@ export function Chart({ onChoose, ...drawn }: Props): ReactNode {
   const show = (next: MapView, follows = false): void =>
     camera.setState({ mode: follows ? 'follow' : 'free', view: next }, true);
 
+  const zoomAt = (x: number, y: number, factor: number): void =>
+    show(zoomed(view(), factor, { x: x - frame.width / 2, y: y - frame.height / 2 }));
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(6)
@@ -31,16 +34,22 @@ export function Chart({ onChoose, ...drawn }: Props): ReactNode {
     .onChange(({ changeX, changeY }) => show(panned(view(), changeX, changeY)));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      show(zoomed(view(), scaleChange, { x: focalX - frame.width / 2, y: focalY - frame.height / 2 })),
-    );
+    .onChange(({ scaleChange, focalX, focalY }) => zoomAt(focalX, focalY, scaleChange));
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDelay(250)
+    .maxDistance(40)
+    .onStart(({ x, y }) => zoomAt(x, y, 2));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onStart((at) => onChoose(pointAt(at, dotsOf(points, view(), frame))?.id ?? null));
 
   return (
     <View style={[tw('overflow-hidden rounded-3xl bg-card'), frame]}>
-      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), tap)}>
+      <GestureDetector
+        gesture={Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Exclusive(doubleTap, tap))}
+      >
         <View
           testID="map"
           accessible

@@ -51,8 +51,8 @@ export function Drawing({ frame, camera, signal, points, chosen }: DrawingProps)
         fill={colours.accent}
         stroke={colours.card}
       />
-      {namedAmong(dots).map(({ x, y, point }) => (
-        <Numeral key={point.id} x={x} y={y - (point === chosen ? 42 : 17)} size={12} tone="ink">
+      {namedAmong(dots.filter(({ point }) => point !== chosen)).map(({ x, y, point }) => (
+        <Numeral key={point.id} x={x} y={y - 17} size={12} tone="ink">
           {shortName(point.note)}
         </Numeral>
       ))}

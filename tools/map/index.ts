@@ -5,7 +5,7 @@ export { CoordinateMap as Body } from './CoordinateMap';
 export const guide: Guide = {
   steps: [
     'Points that you save in GPS appear here. Add point takes pasted coordinates, or where you stand.',
-    'Drag and pinch the map, or use its buttons to zoom, fit everything in or follow yourself.',
+    'Drag, pinch or double-tap the map, or use its buttons to zoom, fit everything in or follow yourself.',
     'Tap a point, or pick it from Points, for its distance and bearing as you walk back.',
   ],
   trust:
