@@ -89,6 +89,8 @@ test('the altimeter is set and zeroed without location, and remembers both', asy
   await phone.emit('barometer', { hPa: 1013.25, t: 0 });
   await press(page, 'Clear zero');
   await expect(readout).toHaveText('30 m');
+  await press(page, 'Undo');
+  await expect(page.getByText('Height difference')).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 });
 

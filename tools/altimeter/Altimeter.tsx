@@ -36,6 +36,13 @@ export function Altimeter(): ReactNode {
     else toaster.warn('No height to measure from yet');
   }
 
+  function clearZero(): void {
+    const { zero } = references;
+    choose({ zero: null });
+    // Setting it again would mean going back down.
+    toaster.say('Zero cleared', { label: 'Undo', run: () => choose({ zero }) });
+  }
+
   return (
     <PageBody>
       <HeightPanel air={air} signal={locator.signal} references={references} />
@@ -58,7 +65,7 @@ export function Altimeter(): ReactNode {
         icon={references.zero ? 'close' : 'flag-outline'}
         fill={references.zero ? 'soft' : 'solid'}
         size="big"
-        onPress={references.zero ? () => choose({ zero: null }) : zeroHere}
+        onPress={references.zero ? clearZero : zeroHere}
       />
     </PageBody>
   );

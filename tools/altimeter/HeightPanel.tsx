@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Readout } from '@/components/tool/Readout';
@@ -19,10 +19,15 @@ import { Hills } from './Hills';
 import { displayOf } from './reading';
 import { Tape, TAPE_WIDTH } from './Tape';
 
+const LARGEST_TEXT = 1.4;
+/** About the width of one digit at the display size. */
+const DIGIT_WIDTH = 40;
+
 type Props = { air: Watchable<Air | null>; signal: Watchable<Signal>; references: References };
 
 export function HeightPanel({ air, signal, references }: Props): ReactNode {
   const { tw, hue } = useLook();
+  const { fontScale } = useWindowDimensions();
   const { mark } = useNumbers();
   const [system] = useSetting('unitSystem');
   const sensed = { ...references, air: useStore(air), signal: useStore(signal) };
@@ -31,18 +36,18 @@ export function HeightPanel({ air, signal, references }: Props): ReactNode {
   const text = figure?.text ?? (sensed.signal.fix ? UNKNOWN : null);
   return (
     <>
-      <Stage minHeight={170}>
+      <Stage minHeight={170 * Math.min(fontScale, LARGEST_TEXT)}>
         {(size) => (
           <View style={[tw('overflow-hidden rounded-3xl'), size, { backgroundColor: HUES[hue].deep }]}>
             <Hills {...size} />
             <View style={[tw('absolute inset-y-0 left-0 justify-center px-3 pb-4'), { right: TAPE_WIDTH }]}>
-              <Text kind="label" tone="white" centred maxFontSizeMultiplier={1.4}>
+              <Text kind="label" tone="white" centred maxFontSizeMultiplier={LARGEST_TEXT}>
                 {title}
               </Text>
               <Readout
                 value={text}
                 unit={value === null ? undefined : unit}
-                kind={text && text.length > 5 ? 'value' : 'display'}
+                kind={text && (text.length + 1) * DIGIT_WIDTH > size.width - TAPE_WIDTH ? 'value' : 'display'}
                 tone="white"
               >
                 {text === null ? (
@@ -51,7 +56,7 @@ export function HeightPanel({ air, signal, references }: Props): ReactNode {
                   </Text>
                 ) : undefined}
               </Readout>
-              <Text kind="small" tone="white" centred maxFontSizeMultiplier={1.4}>
+              <Text kind="small" tone="white" centred maxFontSizeMultiplier={LARGEST_TEXT}>
                 {basis}
               </Text>
             </View>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 
 import { SignalNotice } from '@/components/location/SignalNotice';
@@ -26,6 +27,7 @@ export function Gps(): ReactNode {
   const [system] = useSetting('unitSystem');
   const [{ unit }, choose] = useChoices(CHOICES[system]);
   const { mark } = useNumbers();
+  const { fontScale } = useWindowDimensions();
   const locator = useLocation();
   const { signal } = locator;
   useSaveButton(() => readingOf(signal.getState(), unit, system, mark));
@@ -34,7 +36,7 @@ export function Gps(): ReactNode {
       <SignalNotice locator={locator} />
       <PositionCard signal={signal} />
       <Notations signal={signal} />
-      <Stage minHeight={76}>
+      <Stage minHeight={76 * fontScale}>
         {(size) => (
           <Speedometer {...size} signal={signal} unit={unit} onUnit={(next) => choose({ unit: next })} />
         )}

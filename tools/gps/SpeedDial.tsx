@@ -34,7 +34,9 @@ function Scale({ radius }: { radius: number }): ReactNode {
   );
 }
 
-export function SpeedDial({ size, speed }: { size: number; speed: number | null }): ReactNode {
+type Props = { size: number; speed: number | null; hasScale: boolean };
+
+export function SpeedDial({ size, speed, hasScale }: Props): ReactNode {
   const { colours } = useLook();
   const radius = (size - BAND) / 2;
   const band = { fill: 'none', strokeWidth: BAND, strokeLinecap: 'round' } as const;
@@ -42,7 +44,7 @@ export function SpeedDial({ size, speed }: { size: number; speed: number | null 
     <Svg aria-hidden width={size} height={size} viewBox={`${-size / 2} ${-size / 2} ${size} ${size}`}>
       <Path d={arcTo(FULL_SCALE, radius)} stroke={colours.outline} {...band} />
       {speed ? <Path d={arcTo(speed, radius)} stroke={colours.accent} {...band} /> : null}
-      <Scale radius={radius} />
+      {hasScale && <Scale radius={radius} />}
     </Svg>
   );
 }
