@@ -9,6 +9,7 @@ import { formChoices, type Form } from '@/lib/calculators/choices';
 import type { Notation } from '@/lib/calculators/printer';
 import { inSystem } from '@/lib/calculators/systems';
 import { typedExample, workOut, type Work } from '@/lib/calculators/work';
+import { storable } from '@/lib/numbers/amount';
 
 export type Calculation = Work & {
   mode: Mode;
@@ -42,7 +43,7 @@ export function useCalculation(calculator: Calculator): Calculation {
     mode,
     notation,
     choose,
-    type: (key, text) => choose({ typed: { ...form.typed, [key]: text } }),
+    type: (key, text) => choose({ typed: { ...form.typed, [key]: storable(text) } }),
     tryExample: (example) =>
       replace(
         {

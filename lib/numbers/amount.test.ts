@@ -139,6 +139,8 @@ describe.each(['.', ','])('with the decimal mark %s', (mark) => {
     ['1e308 mi', 'mm', 'too large'],
     ['1e-999', 'm', 'too small'],
     ['1e', 'm', 'power of ten'],
+    ['6-2', 'ft', 'feet and inches'],
+    ['12-6 1/2', 'ft', 'feet and inches'],
     ['1.2.3', 'm', 'dots and commas'],
     ['1,23.5', 'm', 'dots and commas'],
     ['1..5', 'm', 'dots and commas'],
@@ -276,4 +278,11 @@ describe('properties', () => {
       { numRuns: 3000 },
     );
   });
+});
+
+test('one mark is never read both as thousands and as decimals', () => {
+  expect(read('2,440 + 1,2', 'm', '.')).toContain('Use a dot for decimals');
+  expect(read('2.440 + 0.125', 'm', ',')).toContain('Use a comma for decimals');
+  expect(read('2,440 + 1,2', 'm', ',')).toBe(3.64);
+  expect(read('2,440 + 1.2', 'm', '.')).toBe(2441.2);
 });

@@ -27,6 +27,9 @@ export type Amount =
 
 export const LONGEST_AMOUNT = 200;
 
+/** A huge paste is stored only as far as it takes to be refused again. */
+export const storable = (text: string): string => text.slice(0, LONGEST_AMOUNT + 1);
+
 const PLAIN_NUMBER: Record<DecimalMark, RegExp> = {
   '.': /^-?(\d+(\.\d*)?|\.\d+)$/,
   ',': /^-?(\d+(,\d*)?|,\d+)$/,

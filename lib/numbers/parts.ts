@@ -61,6 +61,16 @@ function whyNoNumber(rest: string, joint: string, isFirst: boolean): string {
     : `“${word}” is not a unit that fits here`;
 }
 
+/** The mark that is not the phone's own, where it is read as thousands and where it is read as decimals. */
+const OTHER_MARK: Record<DecimalMark, RegExp[]> = {
+  '.': [/^[1-9]\d{0,2},\d{3}$/, /^(\d*,(\d\d?|\d{4,})|0?,\d{3})$/],
+  ',': [/^[1-9]\d{0,2}\.\d{3}$/, /^(\d*\.(\d\d?|\d{4,})|0?\.\d{3})$/],
+};
+
+/** In 2,440 + 1,2 one comma would group thousands while the other marks decimals. */
+const usesMarkBothWays = (parts: Part[], mark: DecimalMark): boolean =>
+  OTHER_MARK[mark].every((use) => parts.some(({ numeral }) => use.test(numeral.text)));
+
 /** Splits the whole of a text in plain characters into numbers and their units. */
 export function partsOf(text: string, category: Category | undefined, mark: DecimalMark): Part[] {
   const parts: Part[] = [];
@@ -77,5 +87,9 @@ export function partsOf(text: string, category: Category | undefined, mark: Deci
     // "5 ft, 3 in" and "5 feet and 3 inches" are one measurement.
     if (label) rest = rest.replace(/^(,|,? and) (?=\d)/i, ' ');
   }
+  if (usesMarkBothWays(parts, mark))
+    throw new Unreadable(
+      `Use a ${mark === '.' ? 'dot' : 'comma'} for decimals, so that none is read as thousands`,
+    );
   return parts;
 }

@@ -42,6 +42,10 @@ function unspokenUnit({ numeral }: Part, larger: Unit): Unit {
   return unitById(next.unit);
 }
 
+/** In feet, 6-2 is more often six feet two than a subtraction. */
+const mayBeFeetAndInches = (parts: Part[], field: Unit | undefined): boolean =>
+  field?.id === 'ft' && parts.some(({ joint }, index) => joint === '-' && parts[index - 1]?.label === null);
+
 /** Whether this part carries on the measurement before it, as the inches do in 5' 3" and 5'-3". */
 function carriesOn(part: Part, unit: Unit | null, before: Part, unitBefore: Unit | null): boolean {
   if (part.joint.trim() === '') return true;
@@ -78,6 +82,9 @@ export function totalOf(parts: Part[], field: Unit | undefined): number {
   if (cannotAdd && hasOtherUnit && parts.length > 1) {
     throw new Unreadable(`Enter one ${field.category.name.toLowerCase()}, not a sum`);
   }
+
+  if (mayBeFeetAndInches(parts, field))
+    throw new Unreadable(`Write 6' 2" for feet and inches, or 6 - 2 with spaces to subtract`);
 
   let total = 0;
   let sign = 1;

@@ -62,13 +62,18 @@ for (const press of ['tap', 'click']) {
         await expect(page.getByTestId('field-problem')).toBeHidden();
       }
     }
+    async function focus() {
+      await value[press]();
+      // The browser build selects the text a tick after the focus.
+      await page.evaluate(() => new Promise((done) => setTimeout(done)));
+    }
     await phone.open(link({ value: '20', from: 'degC', to: 'degF' }));
-    await value[press]();
+    await focus();
     await enter('Minus', '4');
     await expect(readout).toHaveText('24.8 °F');
 
     await page.goto(link({ value: '', from: 'in', to: 'mm' }));
-    await value[press]();
+    await focus();
     await enter('5', 'Feet', '3', 'Space', '7', 'Fraction bar', '1', '6', 'Inches');
     await expect(value).toHaveValue(`5' 3 7/16"`);
     await expect(readout).toHaveText('1611.3125 mm');
@@ -122,6 +127,8 @@ test('Home answers a typed conversion, and opens it in the converter', async ({ 
   await expect(button(page, '1 UK cup is 284.130625 mL')).toContainText('Imperial cup');
   await expect(button(page, '1 metric cup is 250 mL')).toBeVisible();
 
+  await search.fill('1 mile in mm');
+  await expect(answer).toHaveText('1609344 mm', { useInnerText: true });
   await search.fill('paint');
   await expect(button(page, /^Paint calculator/)).toBeVisible();
   await search.fill('5 kg to cm');

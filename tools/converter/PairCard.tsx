@@ -18,7 +18,7 @@ import { outcomeOf, readingOf } from './outcome';
 import { UnitButton } from './UnitButton';
 
 const HINTS: Partial<Record<CategoryId, string>> = {
-  length: `Also takes 3/4, 5' 3 7/16" or 24 + 15`,
+  length: `Also takes 3/4, 5'\u00a03\u00a07/16" or 24 + 15`,
   mass: 'Also takes 3/4, 3 lb 4 oz or 24 + 15',
   temperature: 'Also takes -4 or 350 F',
   time: 'Also takes 3/4, 1 h 20 min or 24 + 15',

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { LONGEST_AMOUNT } from '@/lib/numbers/amount';
+import { storable } from '@/lib/numbers/amount';
 import { defineChoicesPerSystem } from '@/lib/records/choices';
 import type { UnitSystem } from '@/lib/records/settings';
 import { categoryById, isUnitId, unitById, type CategoryId, type UnitId } from '@/lib/units';
@@ -25,10 +25,8 @@ export const CHOICES = defineChoicesPerSystem(
 );
 
 export function withNewest(recent: Request[], request: Request): Request[] {
-  // A huge paste is kept only as far as it takes to be refused again.
-  const text = request.text.slice(0, LONGEST_AMOUNT + 1);
   const others = recent.filter(({ from }) => categoryOf(from) !== categoryOf(request.from));
-  return [{ ...request, text }, ...others];
+  return [{ ...request, text: storable(request.text) }, ...others];
 }
 
 export function lastIn(category: CategoryId, recent: Request[], system: UnitSystem): Request {
