@@ -31,6 +31,10 @@ function rounded(value: number, decimals: number): number {
   return Number(nudged.toPrecision(Math.min(14, Math.max(3, decimals - leadingZeros))));
 }
 
+/** As a tape measure reads: "25 7/8 in", "2 ft 1 7/8 in" or "2 ft". */
+export const onTape = (inches: number, unit: UnitId): string =>
+  unit === 'ft' ? formatFeetAndInches(inches).replace(' 0 in', '') : formatInches(inches);
+
 export function printerFor({ system, unit: chosen, mark }: Notation): Printer {
   const number: Printer['number'] = (exact, decimals = 2, unit = '') => {
     const value = rounded(exact, decimals);
@@ -46,8 +50,7 @@ export function printerFor({ system, unit: chosen, mark }: Notation): Printer {
     const unit = inSystem(units, system);
     const inches = Math.round(fromBase(metres, 'in') * 16) / 16;
     if (system === 'metric' || inches === 0) return quantity(metres, unit, LENGTH_DECIMALS[unit]);
-    const text = unit === 'ft' ? formatFeetAndInches(inches).replace(' 0 in', '') : formatInches(inches);
-    return { text, value: roundTo(convert(inches, 'in', unit), 6), unit };
+    return { text: onTape(inches, unit), value: roundTo(convert(inches, 'in', unit), 6), unit };
   };
 
   return {
