@@ -110,6 +110,17 @@ it.each([
   expect(reading).toBe(message);
 });
 
+it('gives an area in millimetres in square metres too', () => {
+  const notation = { system: 'metric', mark: '.', unit: 'mm' } as const;
+  const { outcome } = workOut(MODES['rectangle/sides'].mode, { length: '2400', width: '1200' }, notation);
+  expect(outcome).toMatchObject({ answer: { text: '2880000 mm²' }, caption: 'or 2.88 m²' });
+});
+
+it('makes the paint needed and left over add up to the tins', () => {
+  const { stats } = run('paint/room', { length: 5.5, width: 4.2, height: 2.6, doors: 2, windows: 2 });
+  expect(stats).toMatchObject({ Needed: '7.41 L', 'Left over': '0.09 L' });
+});
+
 it('marks each item from the start of the span', () => {
   expect(run('spacing/between', { span: 2400, item: 400, count: 3 }).marks).toEqual([
     '300 mm',

@@ -1,10 +1,11 @@
 import { defineMode, type Calculator, type Solution } from '@/lib/calculators/calculator';
 import { assumption, countField, lengthField, OPTIONAL } from '@/lib/calculators/fields';
 import type { Printer } from '@/lib/calculators/printer';
-import { AREA, inSystem, LIQUID, LONG, toBase } from '@/lib/calculators/systems';
+import { AREA, fromBase, inSystem, LIQUID, LONG, toBase } from '@/lib/calculators/systems';
 import { wholeUp } from '@/lib/calculators/whole';
 import { cleanSum } from '@/lib/numbers/precision';
 import { problem, type Problem } from '@/lib/numbers/unreadable';
+import { roundTo } from '@/lib/rounding';
 import { countOf } from '@/lib/words';
 
 const length = lengthField('Length', { unit: LONG });
@@ -39,7 +40,8 @@ function tinsFor(
   if (area <= 0)
     return problem(`The doors and windows (${less}) leave nothing of the wall (${whole}) to paint`);
 
-  const volume = toBase((area * coats) / coverage, inSystem(LIQUID, print.system));
+  const liquid = inSystem(LIQUID, print.system);
+  const volume = toBase((area * coats) / coverage, liquid);
   const count = wholeUp(volume / tin);
   const needed = print.quantity(volume, LIQUID);
   const painted = openings > 0 ? `(${whole} − ${less})` : whole;
@@ -50,7 +52,7 @@ function tinsFor(
     stats: {
       Area: print.area(area).text,
       Needed: needed.text,
-      'Left over': print.quantity(Math.max(0, cleanSum(count * tin, -volume)), LIQUID).text,
+      'Left over': print.number(roundTo(fromBase(count * tin - volume, liquid), 2), 2, needed.unit).text,
     },
     purchase: { item: 'Paint', pack: `${given.tin} tin`, count },
   };

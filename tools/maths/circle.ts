@@ -3,13 +3,13 @@ import { lengthField } from '@/lib/calculators/fields';
 import type { Printer } from '@/lib/calculators/printer';
 import { LONG } from '@/lib/calculators/systems';
 
+import { areaOf } from './area';
+
 const DISC = { shape: 'M38 52a46 46 0 1 0 92 0a46 46 0 1 0-92 0', lines: 'M84 49v6' };
 
 function circleOf(radius: number, written: string, print: Printer): Solution {
-  const answer = print.area(Math.PI * radius ** 2);
   return {
-    answer,
-    working: `π × (${written})² = ${answer.text}`,
+    ...areaOf(Math.PI * radius ** 2, `π × (${written})²`, print),
     stats: { Circumference: print.length(2 * Math.PI * radius).text },
   };
 }

@@ -2,6 +2,8 @@ import { defineMode, type Calculator } from '@/lib/calculators/calculator';
 import { lengthField } from '@/lib/calculators/fields';
 import { LONG } from '@/lib/calculators/systems';
 
+import { areaOf } from './area';
+
 const sides = defineMode({
   id: 'sides',
   label: 'Sides',
@@ -20,17 +22,13 @@ const sides = defineMode({
     { label: 'Bedroom floor', inputs: { length: [4.2, `13' 6"`], width: [3.5, 11] } },
     { label: 'Plywood sheet', inputs: { length: [2.44, 8], width: [1.22, 4] } },
   ],
-  solve({ length, width }, print, given) {
-    const answer = print.area(length * width);
-    return {
-      answer,
-      working: `${given.length} × ${given.width} = ${answer.text}`,
-      stats: {
-        Perimeter: print.length(2 * (length + width)).text,
-        Diagonal: print.length(Math.hypot(length, width)).text,
-      },
-    };
-  },
+  solve: ({ length, width }, print, given) => ({
+    ...areaOf(length * width, `${given.length} × ${given.width}`, print),
+    stats: {
+      Perimeter: print.length(2 * (length + width)).text,
+      Diagonal: print.length(Math.hypot(length, width)).text,
+    },
+  }),
 });
 
 export const rectangle: Calculator = { id: 'rectangle', unit: LONG, modes: [sides] };

@@ -4,6 +4,8 @@ import { LONG } from '@/lib/calculators/systems';
 import { cleanSum } from '@/lib/numbers/precision';
 import { problem } from '@/lib/numbers/unreadable';
 
+import { areaOf } from './area';
+
 const shape = 'M12 84H134L90 8Z';
 
 const byHeight = defineMode({
@@ -21,10 +23,8 @@ const byHeight = defineMode({
   },
   fields: { base: lengthField('Base'), height: lengthField('Height') },
   examples: [{ label: 'Gable end', inputs: { base: [6, 20], height: [2.5, 8] } }],
-  solve({ base, height }, print, given) {
-    const answer = print.area((base * height) / 2);
-    return { answer, working: `${given.base} × ${given.height} ÷ 2 = ${answer.text}` };
-  },
+  solve: ({ base, height }, print, given) =>
+    areaOf((base * height) / 2, `${given.base} × ${given.height} ÷ 2`, print),
 });
 
 const bySides = defineMode({
@@ -50,10 +50,10 @@ const bySides = defineMode({
     const factors = [half, ...[a, b, c].map((side) => cleanSum(half, -side))];
     if (factors.some((factor) => factor <= 0))
       return problem('These make no triangle: the two shorter sides must add up to more than the longest');
-    const answer = print.area(Math.sqrt(factors.reduce((product, factor) => product * factor)));
+    const area = Math.sqrt(factors.reduce((product, factor) => product * factor));
+    const written = factors.map((factor) => print.length(factor).text).join(' × ');
     return {
-      answer,
-      working: `Heron’s formula: √(${factors.map((factor) => print.length(factor).text).join(' × ')}) = ${answer.text}`,
+      ...areaOf(area, `Heron’s formula: √(${written})`, print),
       stats: { Perimeter: print.length(a + b + c).text },
     };
   },
