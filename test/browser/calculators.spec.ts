@@ -50,6 +50,18 @@ test('a saved length fills a field of another calculator', async ({ page, phone 
   await expect(field(page, 'Span')).toHaveValue('5 m');
 });
 
+test('on a small phone the answer stays in sight', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.open('/tools/materials');
+  await button(page, 'Bedroom').click();
+  await expect(page.getByTestId('readout')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: 'Paint' })).toBeInViewport({ ratio: 1 });
+
+  await field(page, 'Tin size').click();
+  await fill(page, { 'Tin size': '5' });
+  await expect(page.getByTestId('pinned-answer')).toHaveText('2 tinsof 5 L');
+});
+
 test.describe('where the decimal mark is a comma', () => {
   test.use({ locale: 'de-DE' });
 
