@@ -47,6 +47,10 @@ test('timers pause, lengthen, survive a restart and are deleted', async ({ page,
   await phone.restart();
   await expect(page.getByRole('timer')).toHaveText(['03:20', '02:00']);
   await button(eggs, 'Resume').tap();
+  await button(eggs, 'Restart').tap();
+  await expect.poll(alarmSeconds).toEqual([190, 300]);
+  await button(page, 'Undo').tap();
+  await expect.poll(alarmSeconds).toEqual([220, 300]);
   await button(eggs, 'Delete').tap();
   await button(page, 'Undo').tap();
   await expect.poll(alarmSeconds).toEqual([220, 300]);

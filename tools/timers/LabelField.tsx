@@ -6,12 +6,6 @@ const LONGEST_LABEL = 40;
 
 export function LabelField(field: Omit<FieldProps, 'label'>): ReactNode {
   return (
-    <Field
-      label="Label"
-      placeholder="Such as Pasta"
-      maxLength={LONGEST_LABEL}
-      enterKeyHint="done"
-      {...field}
-    />
+    <Field label="Label" placeholder="Optional" maxLength={LONGEST_LABEL} enterKeyHint="done" {...field} />
   );
 }

@@ -33,6 +33,14 @@ export function TimerButtons({ timer }: { timer: Timer }): ReactNode {
     onPress: () => changeTimer(timers, timer.id, step),
   });
 
+  function restart(): void {
+    changeTimer(timers, timer.id, restarted);
+    toaster.say('Timer restarted', {
+      label: 'Undo',
+      run: () => changeTimer(timers, timer.id, () => withoutAlarm(timer)),
+    });
+  }
+
   function remove(): void {
     void timers.update((all) => all.filter(({ id }) => id !== timer.id));
     toaster.say('Timer deleted', {
@@ -45,14 +53,24 @@ export function TimerButtons({ timer }: { timer: Timer }): ReactNode {
     <View style={tw('flex-row flex-wrap gap-2')}>
       <Button size="small" style={tw('min-w-22 grow')} {...main} {...does(change)} />
       <Button size="small" style={tw('grow')} label="+1 min" fill="outline" {...does(withExtraMinute)} />
-      {timer.state !== 'done' && <IconButton round label="Restart" icon="refresh" {...does(restarted)} />}
-      <IconButton
-        round
-        label="Delete"
-        icon="trash-outline"
-        accessibilityHint={timer.label}
-        onPress={remove}
-      />
+      <View style={tw('ml-auto flex-row items-center gap-2')}>
+        {timer.state !== 'done' && (
+          <IconButton
+            round
+            label="Restart"
+            icon="refresh"
+            accessibilityHint={timer.label}
+            onPress={restart}
+          />
+        )}
+        <IconButton
+          round
+          label="Delete"
+          icon="trash-outline"
+          accessibilityHint={timer.label}
+          onPress={remove}
+        />
+      </View>
     </View>
   );
 }

@@ -60,7 +60,7 @@ export function TimerEntry({ onStart }: { onStart: (seconds: number, label: stri
   const press = (key: string): void =>
     setKeyed((before) => (key === ERASE ? before.slice(0, -1) : withKey(before, key)));
   return (
-    <View style={tw('grow gap-2')}>
+    <View style={tw('max-h-[680px] grow gap-2')}>
       <KeyedTime keyed={keyed} />
       {seconds > LONGEST_SEC && (
         <Text kind="small" tone="danger" centred aria-live="polite">
@@ -90,7 +90,7 @@ export function TimerEntry({ onStart }: { onStart: (seconds: number, label: stri
           label="Start"
           icon="play"
           disabled={seconds === 0 || seconds > LONGEST_SEC}
-          style={tw('min-h-[54px] px-7')}
+          style={tw('min-h-[54px] min-w-32 px-3')}
           onPress={() => onStart(seconds, label)}
         />
       </View>

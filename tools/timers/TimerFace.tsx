@@ -10,7 +10,7 @@ import type { Timer } from '@/lib/records/time';
 
 import { TimerLabel } from './TimerLabel';
 
-const LARGEST_RING = 340;
+const LARGEST_RING = 420;
 /** The font size as a share of the ring, times the number of characters. */
 const DIGITS_SPAN = 1.2;
 

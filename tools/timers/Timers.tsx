@@ -35,10 +35,10 @@ export function Timers(): ReactNode {
 
   if (all.length === 0) {
     return (
-      <PageBody contentContainerStyle={tw('gap-2')}>
+      <PageBody contentContainerStyle={tw('max-w-[520px] justify-center gap-2')}>
         <SectionLabel>Start in one tap</SectionLabel>
         <View style={tw('flex-row flex-wrap gap-2')}>
-          <Presets style={tw('w-[22%] grow px-1')} onStart={start} />
+          <Presets style={tw('min-w-[22%] grow px-2')} onStart={start} />
         </View>
         <TimerEntry onStart={start} />
       </PageBody>
@@ -48,11 +48,7 @@ export function Timers(): ReactNode {
   const isAlone = all.length === 1;
   return (
     <>
-      <ScrollView
-        ref={list}
-        alwaysBounceVertical={false}
-        contentContainerStyle={tw(COLUMN, 'grow gap-3 p-4')}
-      >
+      <PageBody ref={list}>
         <AlarmNotice />
         {all.map((timer, index) => (
           <Card key={timer.id} testID="timer" style={tw('rounded-3xl', isAlone && 'grow')}>
@@ -60,7 +56,7 @@ export function Timers(): ReactNode {
             <TimerButtons timer={timer} />
           </Card>
         ))}
-      </ScrollView>
+      </PageBody>
       <View style={tw('border-t border-outline')}>
         <View style={tw(COLUMN, 'flex-row items-center gap-2 py-3 pl-4')}>
           <Button label="New timer" icon="keypad" size="small" onPress={() => setShowsKeypad(true)} />
