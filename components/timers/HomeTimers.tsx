@@ -33,10 +33,12 @@ function TimerRow({ timer }: { timer: Timer }): ReactNode {
     >
       <ProgressRing size={38} countdown={countdown} />
       <View style={tw('flex-1')}>
-        <Text kind="strong" numberOfLines={1}>
+        <Text kind="strong" numberOfLines={2} maxFontSizeMultiplier={1.7}>
           {timer.label}
         </Text>
-        <Text kind="caption">{countdown.status}</Text>
+        <Text kind="caption" maxFontSizeMultiplier={1.7}>
+          {countdown.status}
+        </Text>
       </View>
       <Text kind="figure" tabular>
         {countdown.digits}

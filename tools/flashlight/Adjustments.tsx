@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Toggle } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -44,8 +44,10 @@ export function Adjustments({ control }: { control: FlashlightControl }): ReactN
   const { tw } = useLook();
   const dims = useDevice().torch.isIntensitySupported();
   const { level, hz, text, repeats, message, start } = control;
+  const isTextLarge = useWindowDimensions().fontScale > 1.3;
   const mode = control.mode.value;
   if (!dims && mode !== 'Strobe' && mode !== 'Morse') return null;
+  const repeat = <Toggle label="Repeat" icon="repeat" isOn={repeats.value} onChange={repeats.onChange} />;
   return (
     <Card style={tw('gap-2 p-3')}>
       {mode === 'Morse' && (
@@ -60,9 +62,10 @@ export function Adjustments({ control }: { control: FlashlightControl }): ReactN
           problem={message.problem}
           onChangeText={text.onChange}
           onSubmitEditing={start}
-          accessory={<Toggle label="Repeat" icon="repeat" isOn={repeats.value} onChange={repeats.onChange} />}
+          accessory={!isTextLarge && repeat}
         />
       )}
+      {mode === 'Morse' && isTextLarge && repeat}
       {mode === 'Strobe' && (
         <NamedSlider
           label="Rate"

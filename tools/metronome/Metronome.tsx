@@ -45,7 +45,16 @@ export function Metronome(): ReactNode {
             <Text kind="label" tone="accentInk" centred>
               {markingOf(bpm)}
             </Text>
-            <Readout value={String(bpm)} unit="BPM" />
+            <Readout value={String(bpm)} unit="BPM">
+              <View style={tw('flex-row items-baseline justify-center')}>
+                <Text kind="display" tabular maxFontSizeMultiplier={1}>
+                  {bpm}
+                </Text>
+                <Text kind="heading" tone="quiet" maxFontSizeMultiplier={1.2}>
+                  {' BPM'}
+                </Text>
+              </View>
+            </Readout>
           </View>
           <Button {...stepper} label="+5" disabled={bpm === FASTEST_BPM} onPress={() => setTempo(bpm + 5)} />
         </View>

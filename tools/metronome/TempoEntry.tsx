@@ -61,8 +61,14 @@ export function TempoEntry({ onChange }: Props): ReactNode {
 
   return (
     <View style={tw('flex-row flex-wrap gap-2')}>
-      <Button label="Tap tempo" icon="hand-left-outline" fill="soft" style={tw('grow')} onPress={tap} />
-      <Button label="Type" icon="keypad-outline" fill="outline" onPress={() => setIsTyping(true)} />
+      <Button label="Tap tempo" icon="hand-left-outline" fill="soft" style={tw('grow-[9]')} onPress={tap} />
+      <Button
+        label="Type"
+        icon="keypad-outline"
+        fill="outline"
+        style={tw('grow')}
+        onPress={() => setIsTyping(true)}
+      />
       {isTyping && <TypingSheet onChange={onChange} onClose={() => setIsTyping(false)} />}
     </View>
   );

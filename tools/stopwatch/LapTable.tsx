@@ -17,9 +17,13 @@ const LapLine = memo(function LapLine({ number, lapMs, totalMs, rank }: Lap): Re
   const { decimalMark } = useDevice().info;
   const time = { kind: 'strong', tabular: true, maxFontSizeMultiplier: 1.2, style: tw(TIME_COLUMN) } as const;
   return (
-    <View accessible testID="lap" style={tw('min-h-11 flex-row items-center border-b border-outline px-4')}>
+    <View
+      accessible
+      testID="lap"
+      style={tw('min-h-11 flex-row items-center border-b border-outline px-4 py-1')}
+    >
       <View style={tw('flex-1 flex-row flex-wrap items-center gap-x-2')}>
-        <Text kind="strong" tone="secondary" tabular>
+        <Text kind="strong" tone="secondary" tabular maxFontSizeMultiplier={1.2}>
           {number}
         </Text>
         {rank !== null && <Badge tone={RANK_TONES[rank]}>{rank}</Badge>}

@@ -50,7 +50,7 @@ export function Stopwatch(): ReactNode {
     toaster.say('Stopwatch reset', { label: 'Undo', run: () => press(() => watch) });
   }
 
-  const pill = { size: 'big', style: tw('flex-1 rounded-full px-3') } as const;
+  const pill = { size: 'big', style: tw('flex-1 gap-1.5 rounded-full px-2') } as const;
   return (
     <View style={tw(COLUMN, 'flex-1 gap-3 p-4')}>
       <Stage minHeight={SMALLEST_DIAL}>
