@@ -16,8 +16,10 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  testDir: 'test/browser',
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'tests', testDir: 'test/browser', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'test/bench', testMatch: '*.screen.ts', timeout: 0, workers: 1 },
+  ],
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

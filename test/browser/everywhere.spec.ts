@@ -1,0 +1,105 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { CATALOGUE } from '@/constants/catalogue';
+
+import { expect, test } from './harness';
+
+const ROUTES = [
+  '/',
+  '/settings',
+  '/notebook',
+  '/no-such-page',
+  ...CATALOGUE.map(({ id }) => `/tools/${id}`),
+  ...CATALOGUE.filter(({ calibratable }) => calibratable).map(({ id }) => `/calibrate/${id}`),
+];
+const CONTROLS =
+  'button, input, textarea, [role=button], [role=radio], [role=switch], [role=checkbox], [role=slider]';
+const METRIC_FIGURE = /\d ?(mm|cm|m|km|km\/h|m²|m³|L|kg|lx|hPa)(?![\w/])/;
+
+test('Acceptance 1: offline operation', async ({ page, context, phone }) => {
+  test.slow();
+  // The simulated sensors' code is fetched at their first use. The app's own never is.
+  await phone.open('/tools/surface-level', { scripted: false });
+  await expect(page.getByTestId('readout')).toContainText(/\d/);
+  await context.setOffline(true);
+  for (const { id, name, calibratable, saves } of CATALOGUE) {
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await expect.poll(phone.inUse).toEqual([]);
+    await page.getByTestId(`tile-${id}`).click();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+    const inHeader = ['Back', 'How to use', 'Star', calibratable, saves].filter(Boolean).length;
+    await expect(page.getByRole('main').locator(CONTROLS).nth(inHeader)).toBeVisible();
+    await expect(page.getByRole('main')).not.toContainText(/has stopped|Not supported/);
+  }
+});
+
+async function expectAccessible(page) {
+  await expect(page.getByRole('main')).toBeVisible();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    const background = colorScheme === 'dark' ? 'rgb(11, 17, 32)' : 'rgb(240, 244, 248)';
+    await expect(page.getByRole('main')).toHaveCSS('background-color', background);
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    expect(
+      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`)),
+    ).toEqual([]);
+  }
+  const tooSmall = await page
+    .getByRole('main')
+    .locator(CONTROLS)
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+        .map(({ ariaLabel }) => ariaLabel),
+    );
+  expect(tooSmall).toEqual([]);
+}
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  for (const route of ROUTES) {
+    test(`${route} is accessible`, async ({ page, phone }) => {
+      await phone.open(route, { scripted: false, notebookEntries: 11 });
+      await expectAccessible(page);
+    });
+  }
+
+  test('an entry and a job are accessible', async ({ page, phone }) => {
+    await phone.open('/notebook', { notebookEntries: 4 });
+    await page.getByTestId('entry').last().click();
+    await expectAccessible(page);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'New job' }).click();
+    await page.getByRole('textbox', { name: 'Job name' }).fill('Shed');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('heading', { name: 'Shed' })).toBeVisible();
+    await expectAccessible(page);
+  });
+});
+
+test.describe('on a US phone', () => {
+  test.use({ locale: 'en-US' });
+
+  test('every tool that measures speaks imperial', async ({ page, phone }) => {
+    const units = {
+      ruler: /\bin\b|″/,
+      'light-meter': /\d fc/,
+      materials: /\bft\b/,
+      maths: /\b(in|ft)\b/,
+      gps: /mph/,
+      altimeter: /inHg/,
+      map: /\d (ft|mi)/,
+    };
+    await phone.open('/', { scripted: false });
+    for (const [id, unit] of Object.entries(units)) {
+      await page.getByTestId(`tile-${id}`).click();
+      await expect(page.getByRole('main')).toContainText(unit, { useInnerText: true });
+      await expect(page.getByRole('main')).not.toContainText(METRIC_FIGURE, { useInnerText: true });
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
+    }
+  });
+});
