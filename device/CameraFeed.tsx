@@ -12,9 +12,7 @@ import { bestEffort } from './tasks';
 
 const START_TIMEOUT_MS = 10_000;
 
-type Props = CameraFeedProps & { upright?: boolean };
-
-function OneCamera({ facing, zoom, torch, exposure, upright, onReady, onFault }: Props): ReactNode {
+function OneCamera({ facing, zoom, torch, exposure, upright, onReady, onFault }: CameraFeedProps): ReactNode {
   const { CameraView: Preview } = load.camera();
   const view = useRef<CameraView>(null);
   const opening = useRef<Promise<OpenCamera>>(null);

@@ -14,7 +14,7 @@ import { Still } from './Still';
 import type { Camera } from './useCamera';
 import { useCameraTurn } from './useCameraTurn';
 
-type FeedProps = Partial<Pick<CameraFeedProps, 'facing' | 'zoom' | 'torch' | 'exposure'>> & {
+type FeedProps = Partial<Pick<CameraFeedProps, 'facing' | 'zoom' | 'torch' | 'exposure' | 'upright'>> & {
   camera: Camera;
 };
 
@@ -32,6 +32,7 @@ function Feed({
   zoom = 0,
   torch = false,
   exposure = 0,
+  upright,
   onFault,
 }: FeedProps & { onFault: () => void }): ReactNode {
   const { tw, colours } = useLook();
@@ -39,7 +40,7 @@ function Feed({
   useEffect(() => () => setSession(null), [setSession]);
   return (
     <View style={tw('flex-1 justify-center')}>
-      <CameraFeed {...{ facing, zoom, torch, exposure, onFault }} onReady={setSession} />
+      <CameraFeed {...{ facing, zoom, torch, exposure, upright, onFault }} onReady={setSession} />
       {!session && <ActivityIndicator aria-label="Starting the camera" color={colours.white} />}
     </View>
   );

@@ -24,6 +24,8 @@ export type CameraFeedProps = {
   torch: boolean;
   /** Bias in EV. */
   exposure: number;
+  /** Turns captures the way that the phone is held, instead of as the preview shows them. */
+  upright?: boolean;
   onReady: (session: CameraSession) => void;
   onFault: (error: unknown) => void;
 };

@@ -26,7 +26,7 @@ export function Capture({ onPicture }: { onPicture: (picture: Picture) => void }
 
   return (
     <>
-      <Viewfinder camera={camera} zoom={zoom} torch={torch}>
+      <Viewfinder camera={camera} zoom={zoom} torch={torch} upright>
         <ZoomOverlay camera={camera} zoom={zoom} onZoom={setZoom} />
         <Hint>Reads Latin script. Nothing is uploaded</Hint>
       </Viewfinder>
