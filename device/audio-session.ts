@@ -16,8 +16,9 @@ const sounds = new Set<symbol>();
 let recording: Recording | null = null;
 let mode: 'unset' | 'record' | 'play' = 'unset';
 
+/** A timer should ring even if the phone will not change mode. */
 const setMode = (interruptionMode: InterruptionMode): Promise<void> =>
-  load.audio().setAudioModeAsync({ playsInSilentMode: true, interruptionMode });
+  bestEffort(() => load.audio().setAudioModeAsync({ playsInSilentMode: true, interruptionMode }));
 
 async function prepareToPlay(): Promise<void> {
   if (mode === 'play') return;

@@ -7,8 +7,6 @@ import { isIos } from './platform';
 import { createQueue } from './tasks';
 
 const CAPTURE_TIMEOUT_MS = 10_000;
-/** An iPhone allows over 100×, which leaves a few dozen pixels across. */
-const MOST_USEFUL_ZOOM = 16;
 
 /** Android never answers a capture that it was not ready for. */
 function takePicture(view: CameraView, options: CameraPictureOptions): Promise<CameraCapturedPicture> {
@@ -51,14 +49,12 @@ export type OpenCamera = CameraSession & { nativeZoom: (zoom: number) => number 
 async function readLimits(view: PatchedView): Promise<Omit<OpenCamera, 'capture' | 'meter'>> {
   const limits = await view.getLimitsAsync?.();
   if (!limits) return { maxZoom: null, exposureRange: null, nativeZoom: (zoom) => zoom };
-  const { maxZoom: fullZoom, minExposure: min, maxExposure: max } = limits;
-  const maxZoom = Math.min(fullZoom, MOST_USEFUL_ZOOM);
-  const usedShare = fullZoom > maxZoom ? Math.log(maxZoom) / Math.log(fullZoom) : 1;
+  const { maxZoom, minExposure: min, maxExposure: max } = limits;
   return {
     maxZoom,
     exposureRange: min < max ? { min, max } : null,
     // iOS raises its full zoom to the power of the prop, but Android multiplies the two.
-    nativeZoom: (zoom) => (isIos ? zoom * usedShare : maxZoom ** zoom / fullZoom),
+    nativeZoom: (zoom) => (isIos ? zoom : maxZoom ** (zoom - 1)),
   };
 }
 

@@ -65,7 +65,7 @@ describe('camera', () => {
   test.each([
     [1, [1, 1, 1]],
     [9, [1, 3, 9]],
-    [189, [1, 4, 16]],
+    [121, [1, 11, 121]],
   ])('a camera that allows %d× zooms through %j', async (maxZoom, expected) => {
     native.cameraView.getLimits.mockResolvedValueOnce({ maxZoom, minExposure: 0, maxExposure: 0 });
     expect((await startSession()).maxZoom).toBe(expected[2]);
