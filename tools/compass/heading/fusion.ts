@@ -14,6 +14,8 @@ const FIRST_STRETCH_S = 1;
 const REST_AFTER_S = 1;
 /** Chance exceeds this less than once in a hundred (χ², three degrees of freedom). */
 const PROVEN_GAP = 12;
+/** Steep: a tenth less time in agreement with the field more than halves the proof. */
+const SUPPORT_POWER = 8;
 
 /** Runs one filter that trusts the gyroscope and one wary of bias, and follows the second once it proves a bias. */
 export class Fusion {
@@ -69,7 +71,7 @@ export class Fusion {
     this.wasResting = isResting;
     const [trusting, wary] = this.filters;
     // A filter that has mistaken a bent field for bias soon loses sight of the Earth's.
-    const support = wary.fields.trusted.seconds / trusting.fields.trusted.seconds;
-    this.chosen = wary.biasGap(trusting) * support ** 2 > PROVEN_GAP ? wary : trusting;
+    const support = Math.min(1, wary.fields.trusted.seconds / trusting.fields.trusted.seconds);
+    this.chosen = wary.biasGap(trusting) * support ** SUPPORT_POWER > PROVEN_GAP ? wary : trusting;
   }
 }

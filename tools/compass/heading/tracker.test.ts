@@ -88,6 +88,14 @@ test('holds its heading past a magnet, and warns of it', () => {
   expect(reading.isDisturbed).toBe(true);
 });
 
+test('steel that slowly bends the field by 45° is not taken for gyroscope bias', () => {
+  const passing = steps(0, 12, 0.02).flatMap((t) =>
+    record(wandering, { from: t, to: t, field: { ...EARTH, x: -20 * Math.exp(-(((t - 6) / 2) ** 2)) } }),
+  );
+  for (const until of steps(5, 12, 1))
+    expect(miss(read(passing.filter(([, { t }]) => t <= until)), 30 * until)).toBeLessThan(45 / 2);
+});
+
 test.each([
   ['a turn that the gyroscope missed', 3.02],
   ['a spell in the background', 60],
