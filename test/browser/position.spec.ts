@@ -130,11 +130,13 @@ test('the map takes a pasted point and leads back to it across 180°', async ({ 
   const radius = await circle('r');
   await press(page, 'Zoom in');
   await expect.poll(() => circle('r')).toBeCloseTo(radius * 2);
+  await page.mouse.dblclick(100, 250);
+  await expect.poll(() => circle('r')).toBeCloseTo(radius * 4);
   await slide(page, [
     { x: 150, y: 250, by: -100 },
     { x: 210, y: 250, by: 100 },
   ]);
-  await expect.poll(() => circle('r')).toBeGreaterThan(radius * 3);
+  await expect.poll(() => circle('r')).toBeGreaterThan(radius * 6);
   await page.getByRole('switch', { name: 'Follow me' }).click();
   await phone.emit('location', LONDON);
   await expect(readout).toHaveText(/^\d{4} km$/);
