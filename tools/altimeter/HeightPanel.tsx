@@ -20,8 +20,10 @@ import { displayOf } from './reading';
 import { Tape, TAPE_WIDTH } from './Tape';
 
 const LARGEST_TEXT = 1.4;
-/** About the width of one digit at the display size. */
-const DIGIT_WIDTH = 40;
+
+/** Roughly what a figure and its unit take at the display size, which grows little with the text setting. */
+const displayWidth = (text: string, fontScale: number): number =>
+  (text.length + 1) * 40 * Math.min(fontScale, 1.2);
 
 type Props = { air: Watchable<Air | null>; signal: Watchable<Signal>; references: References };
 
@@ -47,7 +49,7 @@ export function HeightPanel({ air, signal, references }: Props): ReactNode {
               <Readout
                 value={text}
                 unit={value === null ? undefined : unit}
-                kind={text && (text.length + 1) * DIGIT_WIDTH > size.width - TAPE_WIDTH ? 'value' : 'display'}
+                kind={text && displayWidth(text, fontScale) > size.width - TAPE_WIDTH ? 'value' : 'display'}
                 tone="white"
               >
                 {text === null ? (
