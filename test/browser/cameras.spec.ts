@@ -177,6 +177,8 @@ test('a delayed snapshot that a full disk refuses can be saved later, and cleari
   await expect(toast(page)).toContainText('Could not save');
   expect(await phone.keptPictures()).toEqual([]);
 
+  await button(page, 'Back').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
   await phone.setStorageFull(false);
   await button(page, 'Save again').click();
   await expect(toast(page)).toContainText('Saved to notebook');
@@ -187,4 +189,24 @@ test('a delayed snapshot that a full disk refuses can be saved later, and cleari
   await page.getByRole('button', { name: 'Clear notebook' }).click();
   await button(page, 'Clear').click();
   await expect.poll(phone.keptPictures).toEqual([]);
+});
+
+test('an unsaved snapshot outlasts a visit to the notebook, and leaving asks before deleting it', async ({
+  page,
+  phone,
+}) => {
+  await phone.open('/');
+  await page.getByTestId('tile-inspection-camera').click();
+  await phone.setStorageFull(true);
+  await button(page, 'Snapshot').click();
+  await button(page, 'Notebook').click();
+  await expect(page.getByText('No saved measurements yet')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Save again')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByText('Discard this snapshot?')).toBeVisible();
+  expect(await phone.temporaryPictures()).toHaveLength(1);
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByTestId('tile-inspection-camera')).toBeVisible();
+  await expect.poll(phone.temporaryPictures).toEqual([]);
 });

@@ -8,7 +8,6 @@ import { useMagnification } from '@/components/camera/useMagnification';
 import { useTorchSwitch } from '@/components/camera/useTorchSwitch';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { ZoomOverlay } from '@/components/camera/ZoomOverlay';
-import { Button } from '@/components/ui/Button';
 import { PageBody } from '@/components/ui/Page';
 import { Segments } from '@/components/ui/Segments';
 import { useChoices } from '@/hooks/useChoices';
@@ -18,6 +17,7 @@ import { detailsFrom } from '@/lib/records/entry';
 
 import { ExposureSlider } from './ExposureSlider';
 import { Grid, LastSnapshot, SecondsLeft } from './Overlays';
+import { Unsaved } from './Unsaved';
 import { useShutter } from './useShutter';
 
 const DELAYS = [0, 3, 10] as const;
@@ -59,9 +59,7 @@ export function InspectionCamera(): ReactNode {
         )}
       </Viewfinder>
       {camera.frozen ? (
-        <ShutterRow label="Save again" icon="save-outline" onPress={shutter.saveAgain}>
-          <Button label="Discard" size="big" fill="outline" onPress={camera.unfreeze} />
-        </ShutterRow>
+        <Unsaved onSave={shutter.saveAgain} onDiscard={camera.unfreeze} />
       ) : (
         <>
           {exposureRange && (
