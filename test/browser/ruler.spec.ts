@@ -84,7 +84,7 @@ test('the ruler is calibrated by a typed length, then by a bank card', async ({ 
   await phone.open('/tools/ruler', ROUND_SCREEN);
   await expect(page.getByText('Not calibrated')).toBeVisible();
   await button(page, 'Calibrate').click();
-  await page.getByRole('radio', { name: 'Known length' }).click();
+  await page.getByRole('radio', { name: 'Other' }).click();
   await slide(page, 'B', 145);
   await page.getByLabel('True length').fill('10');
   await expect(page.getByText(/79 mm apart.*in millimetres/)).toBeVisible();

@@ -6,7 +6,6 @@ import { Readout } from '@/components/tool/Readout';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { TEXT_KINDS } from '@/constants/typography';
 import { useLook } from '@/context/look';
 import { useCalibration } from '@/hooks/useCalibration';
 import { useNumbers } from '@/hooks/useNumbers';
@@ -14,12 +13,16 @@ import { useSaveButton } from '@/hooks/useSaveButton';
 import { calibratedDetail } from '@/lib/records/entry';
 
 import { gapOf, type Markers } from './markers';
+import { calibratedScale } from './scale';
 import { lengthIn, type RulerUnit } from './units';
+import { useScreen } from './useScreen';
 
 export function LengthReadout({ unit, markers }: { unit: RulerUnit; markers: Movable<Markers> }): ReactNode {
   const { tw } = useLook();
   const { mark } = useNumbers();
-  const { isCalibrated } = useCalibration('ruler');
+  const screen = useScreen();
+  const isCalibrated = calibratedScale(screen, useCalibration('ruler').corrections) !== null;
+  const uncalibratedTone = screen.isExact ? 'secondary' : 'warning';
   const { value, figure, aside } = lengthIn(unit, useStore(markers.live, gapOf), mark);
   const [whole, fraction] = figure.split(' ');
 
@@ -36,20 +39,14 @@ export function LengthReadout({ unit, markers }: { unit: RulerUnit; markers: Mov
       <Readout value={figure} unit={unit}>
         <Text kind="display" centred tabular maxFontSizeMultiplier={1} style={tw('text-[54px]')}>
           {whole}
-          {fraction ? (
-            <Text
-              kind="value"
-              maxFontSizeMultiplier={1}
-              style={tw(`leading-[${TEXT_KINDS.display.line}px]`)}
-            >{` ${fraction}`}</Text>
-          ) : null}
+          {fraction ? <Text kind="value" maxFontSizeMultiplier={1} inline>{` ${fraction}`}</Text> : null}
         </Text>
         <Text kind="figure" tone="accentInk" centred style={tw('-mt-2')}>{` ${unit} `}</Text>
       </Readout>
       <Text kind="heading" tone="secondary" tabular style={tw('my-3')}>
         {aside}
       </Text>
-      <Badge tone={isCalibrated ? 'good' : 'secondary'}>
+      <Badge tone={isCalibrated ? 'good' : uncalibratedTone}>
         {isCalibrated ? 'Calibrated' : 'Not calibrated'}
       </Badge>
     </Card>

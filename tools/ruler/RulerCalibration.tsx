@@ -16,13 +16,13 @@ import { BankCard } from './BankCard';
 import { Blade } from './Blade';
 import { MarkerNudgers } from './MarkerNudgers';
 import { bothOnRule, FIRST_MARKERS, gapOf, ruleOf, type Markers } from './markers';
-import { BANK_CARD_MM, calibrateRuler, mmPerPointOn } from './scale';
+import { calibrateByCard, calibrateRuler, mmPerPointOn } from './scale';
 import { USUAL_UNIT } from './units';
 import { useScreen } from './useScreen';
 
 const METHODS = [
-  { value: 'card', label: 'Bank card' },
-  { value: 'typed', label: 'Known length' },
+  { value: 'card', label: 'Card' },
+  { value: 'typed', label: 'Other' },
 ] as const;
 
 const STEPS = {
@@ -47,31 +47,29 @@ export function RulerCalibration(): ReactNode {
   const [placed, setPlaced] = useState<Markers | null>(null);
   const markers = useMovable(bothOnRule(FIRST_MARKERS, rule), setPlaced);
 
-  const unit = method === 'typed' && system === 'imperial' ? 'in' : 'mm';
+  const unit = system === 'imperial' ? 'in' : 'mm';
   const typed = read(text, { unit, sign: 'positive' });
 
   function findOutcome(): CalibrationOutcome | null {
-    const known = method === 'card' ? BANK_CARD_MM.short : typed.kind === 'value' && typed.value;
-    if (!placed || !known) return null;
-    return calibrateRuler(
-      { known, read: convert(gapOf(placed), 'mm', unit), unit },
-      screen,
-      corrections,
-      mark,
-    );
+    if (!placed) return null;
+    if (method === 'card') return calibrateByCard(gapOf(placed), screen, corrections, mark);
+    if (typed.kind !== 'value') return null;
+    const comparison = { known: typed.value, read: convert(gapOf(placed), 'mm', unit), unit } as const;
+    return calibrateRuler(comparison, screen, corrections, mark);
   }
 
   return (
     <GuidedCalibration
       storedAs="ruler"
-      methods={<Segments label="Reference" options={METHODS} value={method} onChange={setMethod} />}
       steps={STEPS[method]}
       currentStep={(method === 'card' ? placed : typed.kind === 'value') ? 1 : 0}
       outcome={findOutcome()}
     >
       <View style={tw('-ml-4 flex-row gap-3')}>
         <Blade rule={rule} markers={markers} />
-        <View style={tw('max-w-80 flex-1 gap-4')}>
+        <View style={tw('max-w-80 flex-1 gap-3')}>
+          {/* Beside the rule, as above it a small phone would have no room for the card. */}
+          <Segments label="Reference" options={METHODS} value={method} onChange={setMethod} />
           {method === 'card' ? (
             <BankCard />
           ) : (

@@ -1,6 +1,6 @@
 import { UNCALIBRATED } from '@/lib/records/calibration';
 
-import { calibrateRuler, mmPerPointOn } from './scale';
+import { calibrateByCard, calibratedScale, calibrateRuler, mmPerPointOn } from './scale';
 import { lengthIn, ticksOf } from './units';
 
 const NOMINAL = { pointsPerInch: 160, isExact: false, width: 400 };
@@ -41,14 +41,36 @@ describe('calibration', () => {
   });
 
   test.each([
-    ['nominal', NOMINAL, { ...NOMINAL, width: 320 }],
-    ['exact', exactScreen(511, 3.5), exactScreen(511, 4)],
-  ])('keeps the glass the same width after a change of display size: %s density', (_, before, after) => {
+    ['display size, at a nominal density', NOMINAL, { ...NOMINAL, width: 320 }],
+    ['display size, at an exact density', exactScreen(511, 3.5), exactScreen(511, 4)],
+    ['density, from nominal to exact', NOMINAL, exactScreen(511, 3.6)],
+    ['density, from exact to nominal', exactScreen(511, 3.6), NOMINAL],
+    ['both', exactScreen(511, 3.6), { ...NOMINAL, width: 320 }],
+  ])('keeps the glass the same width after a change of %s', (_, before, after) => {
     const glassMm = (screen, corrections) => screen.width * mmPerPointOn(screen, corrections);
     const first = calibrate(55, 50, { screen: before }).corrections;
     const confirmed = calibrate(50, 50, { screen: after, current: first }).corrections;
     expect(glassMm(after, first)).toBeCloseTo(glassMm(before, first), 9);
     expect(glassMm(after, confirmed)).toBeCloseTo(glassMm(before, first), 9);
+  });
+
+  test('is not applied to the other screen of a folding phone', () => {
+    const { corrections } = calibrate(55, 50);
+    const unfolded = { ...NOMINAL, width: 840 };
+    expect(calibratedScale(unfolded, corrections)).toBeNull();
+    expect(mmPerPointOn(unfolded, corrections)).toBeCloseTo(25.4 / 160, 9);
+  });
+
+  test.each([
+    ['short', 53.98],
+    ['long', 85.6],
+  ])('knows a bank card’s %s edge, even after a bad calibration', (edge, mm) => {
+    for (const wrongScale of [1, 0.6, 1.6]) {
+      const current = calibrate(wrongScale * 50, 50).corrections;
+      const { corrections, message } = calibrateByCard((mm / 1.1) * wrongScale, NOMINAL, current, '.');
+      expect(corrections.scale).toBeCloseTo(1.1, 9);
+      expect(message).toContain(`${edge} edge`);
+    }
   });
 });
 

@@ -9,17 +9,35 @@ export const MM_PER_INCH = INCH * 1000;
 /** ISO/IEC 7810, size ID-1. */
 export const BANK_CARD_MM = { long: 85.6, short: 53.98 };
 
+/** No uncalibrated screen makes the short edge read this long. */
+const LONG_EDGE_FROM_MM = 72;
+
 /** No screen is this far out, and the nearest mix-up of units, centimetres for inches, is further. */
 const WIDEST_SCALE = 2;
+
+/** Display size changes the raw width by up to about half. More is the other screen of a folding phone. */
+const WIDEST_DRIFT = 1.6;
 
 /** `width` is the short side in layout points. */
 export type Screen = ScreenDensity & { width: number };
 
 type RulerCorrections = Pick<Corrections, 'scale' | 'screenWidth'>;
 
-/** An exact density follows a change of display size by itself. A nominal one has to be made to. */
-const scaleOn = (screen: Screen, { scale, screenWidth }: RulerCorrections): number =>
-  screen.isExact || !screenWidth ? scale : (scale * screenWidth) / screen.width;
+const rawWidthMm = ({ width, pointsPerInch }: Screen): number => (width * MM_PER_INCH) / pointsPerInch;
+
+const isWithinFactor = (ratio: number, factor: number): boolean => ratio <= factor && ratio >= 1 / factor;
+
+/**
+ * A calibration finds how wide the glass is, so it holds whatever density or display size the phone reports
+ * later. Null if this screen has none.
+ */
+export function calibratedScale(screen: Screen, { scale, screenWidth }: RulerCorrections): number | null {
+  const drift = (screenWidth ?? 0) / rawWidthMm(screen);
+  return isWithinFactor(drift, WIDEST_DRIFT) ? scale * drift : null;
+}
+
+const scaleOn = (screen: Screen, corrections: RulerCorrections): number =>
+  calibratedScale(screen, corrections) ?? 1;
 
 export const mmPerPointOn = (screen: Screen, corrections: RulerCorrections): number =>
   (MM_PER_INCH / screen.pointsPerInch) * scaleOn(screen, corrections);
@@ -35,7 +53,7 @@ export function calibrateRuler(
 ): CalibrationOutcome {
   const scale = (scaleOn(screen, current) * known) / read;
   const [knownText, readText] = [known, read].map((length) => `${formatRounded(length, 2, mark)} ${unit}`);
-  if (scale > WIDEST_SCALE || scale < 1 / WIDEST_SCALE) {
+  if (!isWithinFactor(scale, WIDEST_SCALE)) {
     const unitName = unit === 'mm' ? 'millimetres' : 'inches';
     return {
       kind: 'refused',
@@ -47,6 +65,27 @@ export function calibrateRuler(
   return {
     kind: 'found',
     message: percent === 0 ? 'The ruler already reads true.' : `Readings will be ${change}.`,
-    corrections: { scale, screenWidth: screen.width },
+    corrections: { scale, screenWidth: rawWidthMm(screen) },
   };
+}
+
+/** Against whichever edge of a bank card the markers are on. */
+export function calibrateByCard(
+  readMm: number,
+  screen: Screen,
+  current: RulerCorrections,
+  mark: DecimalMark,
+): CalibrationOutcome {
+  const edge = readMm / scaleOn(screen, current) < LONG_EDGE_FROM_MM ? 'short' : 'long';
+  const outcome = calibrateRuler(
+    { known: BANK_CARD_MM[edge], read: readMm, unit: 'mm' },
+    screen,
+    current,
+    mark,
+  );
+  const message =
+    outcome.kind === 'found'
+      ? `Taken as the ${edge} edge. ${outcome.message}`
+      : 'That is not the size of a bank card. Put a marker at each side.';
+  return { ...outcome, message };
 }
