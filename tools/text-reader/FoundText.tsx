@@ -37,7 +37,7 @@ export function FoundText({ text, source, onDone }: Props): ReactNode {
     setCanSave(false);
     const pictureUri = source.isInNotebook ? undefined : source.uri;
     const { kind } = await saveReading({ headline: headlineOf(text), text, pictureUri });
-    setCanSave(kind === 'refused');
+    setCanSave(kind !== 'stored');
   }
 
   return (
