@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -8,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
+import { usePush } from '@/hooks/usePush';
 
 const GRID_LINES = [
   'inset-y-0 left-1/3 w-[3px] border-l border-r',
@@ -45,6 +45,7 @@ export function SecondsLeft({ children }: { children: number }): ReactNode {
 
 export function LastSnapshot(): ReactNode {
   const { tw } = useLook();
+  const push = usePush();
   const entry = useStore(useRecords().notebook, ({ entries }) =>
     entries.find(({ toolId }) => toolId === 'inspection-camera'),
   );
@@ -53,7 +54,7 @@ export function LastSnapshot(): ReactNode {
     <Tappable
       label="Open the last picture"
       style={tw('absolute bottom-2 left-2 rounded-2xl border-2 border-white bg-black')}
-      onPress={() => router.push(`/notebook/${entry.id}`)}
+      onPress={() => push(`/notebook/${entry.id}`)}
     >
       <Thumbnail path={entry.imageUri} size={44} />
     </Tappable>

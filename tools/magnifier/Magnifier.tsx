@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { PageBody } from '@/components/ui/Page';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
+import { usePush } from '@/hooks/usePush';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import { useSaveReading } from '@/hooks/useSaveReading';
 import type { Picture } from '@/lib/device/pictures';
@@ -26,6 +26,7 @@ const STARTING_ZOOM = 1 / 3;
 export function Magnifier(): ReactNode {
   const { tw } = useLook();
   const { newId } = useDevice();
+  const push = usePush();
   const camera = useCamera();
   const save = useSaveReading('magnifier');
   const [torch, setTorch] = useTorchSwitch();
@@ -44,7 +45,7 @@ export function Magnifier(): ReactNode {
   function readText(picture: Picture): void {
     const token = newId();
     offerPicture(token, picture);
-    router.push({ pathname: '/tools/[id]', params: { id: 'text-reader', picture: token } });
+    push({ pathname: '/tools/[id]', params: { id: 'text-reader', picture: token } });
   }
 
   const quiet = { fill: 'outline', size: 'small', style: tw('grow') } as const;
