@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Gauge } from '@/components/meter/Gauge';
@@ -21,12 +21,14 @@ import { useField, type Field } from './useField';
 function Axis({ axes, axis }: Pick<Field, 'axes'> & { axis: keyof Vector }): ReactNode {
   const { tw } = useLook();
   const { mark } = useNumbers();
+  // Left to wrap by itself, large text would jump between one line and two.
+  const gap = useWindowDimensions().fontScale > 1.1 ? '\n' : '  ';
   const text = useStore(axes, (field) => {
     const { label, value } = axisDetail(field, axis, mark);
-    return `${label}  ${value}`;
+    return label + gap + value;
   });
   return (
-    <Text kind="strong" tone="accentInk" centred tabular style={tw('flex-1')}>
+    <Text kind="strong" tone="accentInk" centred tabular maxFontSizeMultiplier={1.5} style={tw('flex-1')}>
       {text}
     </Text>
   );

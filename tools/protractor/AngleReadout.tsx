@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
+import { detailsFrom } from '@/lib/records/entry';
 import { roundTo } from '@/lib/rounding';
 
 import { wedgeOf, type Figure } from './geometry';
@@ -34,14 +35,24 @@ export function AngleReadout({ figure, mode, isBlank, pictureUri }: Props): Reac
         value,
         unit: '°',
         pictureUri,
-        details: [...others, { label: 'Mode', value: MODE_NAMES[mode] }],
+        details: [
+          ...others,
+          ...detailsFrom({
+            Mode: MODE_NAMES[mode],
+            Reading: mode === 'tilt' && 'How far the phone turned. The corner is the supplement',
+          }),
+        ],
       },
   );
 
   return (
     <Card tinted style={tw('flex-row items-center gap-0 py-1.5 pl-0 pr-4')}>
       <View style={tw('flex-1')}>
-        <Readout value={reading && reading.angle} />
+        <Readout value={reading && reading.angle}>
+          <Text kind="display" centred tabular maxFontSizeMultiplier={1} style={tw('text-[54px]')}>
+            {reading?.angle ?? '–'}
+          </Text>
+        </Readout>
       </View>
       <View style={tw('gap-0.5 border-l border-accent/19 pl-3')}>
         {others.map((other) => (
