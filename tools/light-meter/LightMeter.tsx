@@ -60,7 +60,7 @@ function Instrument(): ReactNode {
     <PageBody>
       {camera ? (
         <Viewfinder camera={camera}>
-          <View style={tw('flex-1 bg-black/55 p-3')}>{gauge}</View>
+          <View style={tw('flex-1 bg-black/25 p-3')}>{gauge}</View>
         </Viewfinder>
       ) : (
         gauge
