@@ -2,6 +2,7 @@ import type { DecimalMark } from '@/lib/device/system';
 import { formatFixed, formatNumber } from '@/lib/numbers/format';
 import { detailsFrom, type Detail, type Reading } from '@/lib/records/entry';
 import { roundTo } from '@/lib/rounding';
+import { formatDuration } from '@/lib/timers/digits';
 
 import type { Log } from './log';
 import type { Scale } from './scale';
@@ -38,14 +39,10 @@ export const statisticsOf = (log: Log, display: Display, mark: DecimalMark): Rec
   Maximum: formatLevel(display, log.maximum, mark),
 });
 
-function formatSpan(seconds: number): string {
-  const whole = Math.max(1, Math.round(seconds));
-  return whole < 60 ? `${whole} s` : `${Math.floor(whole / 60)} min ${whole % 60} s`;
-}
-
 export function readingOf(log: Log, display: Display, mark: DecimalMark, details: Detail[]): Reading | null {
   if (log.latest === null) return null;
-  const summary = { ...statisticsOf(log, display, mark), 'Measured for': formatSpan(log.seconds) };
+  const span = formatDuration(Math.max(1, Math.round(log.seconds)));
+  const summary = { ...statisticsOf(log, display, mark), 'Measured for': span };
   return {
     headline: formatLevel(display, log.latest, mark),
     value: shownValue(display, log.latest),

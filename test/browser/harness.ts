@@ -3,6 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import type { PhoneControls } from '@/dev/phone/controls';
 import type { Samples, SensorName } from '@/dev/phone/sensors';
 import type { PhoneSetup } from '@/dev/phone/setup';
+import { toneBlocks } from '@/test/sound';
 
 const SAMPLE_HZ = 50;
 
@@ -51,14 +52,8 @@ function createDriver(page: Page) {
       );
     },
 
-    /** Plays the microphone a sine wave whose RMS is `dbfs`, in blocks of 100 ms. */
-    async playTone({ dbfs = -30, hz = 1000, seconds = 1, sampleRate = 48_000 }) {
-      const peak = Math.SQRT2 * 10 ** (dbfs / 20);
-      const length = sampleRate / 10;
-      for (let start = 0; start < seconds * sampleRate; start += length) {
-        const wave = (_, index) => peak * Math.sin((2 * Math.PI * hz * (start + index)) / sampleRate);
-        await this.emit('microphone', { samples: Float32Array.from({ length }, wave), sampleRate });
-      }
+    async playTone(tone: Parameters<typeof toneBlocks>[0]) {
+      for (const block of toneBlocks(tone)) await this.emit('microphone', block);
     },
 
     /** Prints lines on a sheet and puts it in front of the camera. Resolves to the sheet as a PNG. */

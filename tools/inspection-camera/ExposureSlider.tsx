@@ -11,19 +11,18 @@ type Props = {
   onChange: (exposure: number) => void;
 };
 
-/** Counts steps from the darkest, because the slider draws a value of 0 at its lower end. */
+/** Counts whole steps, so that 0 can be reached whatever the camera's range. */
 export function ExposureSlider({ range, exposure, text, onChange }: Props): ReactNode {
-  const darkest = Math.ceil(range.min / EV_STEP);
   return (
     <CameraSlider
       label="Exposure"
       text={text}
       spoken={text}
-      value={exposure / EV_STEP - darkest}
-      min={0}
-      max={Math.floor(range.max / EV_STEP) - darkest}
+      value={exposure / EV_STEP}
+      min={Math.ceil(range.min / EV_STEP)}
+      max={Math.floor(range.max / EV_STEP)}
       step={1}
-      onChange={(steps) => onChange((darkest + steps) * EV_STEP)}
+      onChange={(steps) => onChange(steps * EV_STEP)}
     />
   );
 }

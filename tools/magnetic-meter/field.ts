@@ -1,5 +1,6 @@
 import type { MotionSample } from '@/lib/device/sensors';
 import type { DecimalMark } from '@/lib/device/system';
+import { USUAL_FIELD } from '@/lib/earth-field';
 import { formatLevel, type Display } from '@/lib/meter/display';
 import type { Bands } from '@/lib/meter/scale';
 import type { Detail } from '@/lib/records/entry';
@@ -23,8 +24,9 @@ export const CHANGE = microteslas([0, 2, 5, 10, 25, 50, 100]);
 
 export const FIELD_WORDS: Bands = [
   [0, 'Weaker than the Earth’s field'],
-  [25, 'Like the Earth’s own field'],
-  [65.1, 'Steel or a magnet is near'],
+  [USUAL_FIELD.min, 'Like the Earth’s own field'],
+  // The first reading past the range, which is shown to a tenth.
+  [USUAL_FIELD.max + 0.1, 'Steel or a magnet is near'],
   [300, 'A magnet is very near'],
 ];
 
