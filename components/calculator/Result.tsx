@@ -14,6 +14,12 @@ import { Sketch } from './Sketch';
 
 /** The page's gutters and the card's padding. */
 const MARGINS = 76;
+/** What a character of the answer needs, at its smallest. */
+const CHARACTER_WIDTH = 12;
+
+/** The number and symbol of each line. Feet get a line of their own, which leaves the inches large enough to read. */
+const linesOf = (answer: string): string[][] =>
+  answer.match(/.+ ft |.+/g)!.map((line) => line.split(/ (?=\S+ ?$)/));
 
 /** Lets a line break fall neither before a unit nor after the equals sign. */
 const keptTogether = (working: string): string => working.replace(/(\d(?= \w)|=|US) /g, '$1\u00a0');
@@ -21,20 +27,28 @@ const keptTogether = (working: string): string => working.replace(/(\d(?= \w)|=|
 /** The answer beside its diagram. It sits above the fields, where the keyboard cannot hide it. */
 export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): ReactNode {
   const { tw } = useLook();
-  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const { width, fontScale } = useWindowDimensions();
   const solution = outcome.kind ? null : outcome;
   const answer = solution?.answer.text ?? null;
-  const [number, symbol = ''] = (answer ?? '–').split(/ (?=\S+$)/);
+  const lines = linesOf(answer ?? '–');
+  const room = width - MARGINS - DIAGRAM_SIZE.width;
+  const isStacked = fontScale > 1.3;
+  // A number that wrapped would read as two, so the diagram gives way to a long one.
+  const isLong = lines.some((line) => line.join(' ').length * CHARACTER_WIDTH > room);
   return (
     <GradientCard eyebrow={mode.finds}>
-      <View style={tw('gap-2', !isStacked && 'flex-row')}>
+      <View style={tw('min-h-20 gap-2', !isStacked && 'flex-row')}>
         <View style={tw(!isStacked && '-mt-1 flex-1')}>
           <Readout value={answer}>
-            <FittedQuantity
-              number={number.replaceAll(' ', '\u00a0')}
-              symbol={symbol}
-              inset={MARGINS + (isStacked ? 0 : DIAGRAM_SIZE.width)}
-            />
+            {lines.map(([number, symbol = ''], place) => (
+              <View key={place} style={tw(place > 0 && '-mt-2')}>
+                <FittedQuantity
+                  number={number.replaceAll(' ', '\u00a0')}
+                  symbol={symbol}
+                  inset={MARGINS + (isStacked || isLong ? 0 : DIAGRAM_SIZE.width)}
+                />
+              </View>
+            ))}
           </Readout>
           {solution?.caption !== undefined && (
             <Text kind="small" tone="white">
@@ -42,9 +56,11 @@ export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): Rea
             </Text>
           )}
         </View>
-        <View style={tw(!isStacked && '-mr-1 -mt-6')}>
-          <Sketch diagram={mode.diagram} />
-        </View>
+        {(isStacked || !isLong) && (
+          <View style={tw(!isStacked && '-mr-1 -mt-6')}>
+            <Sketch diagram={mode.diagram} />
+          </View>
+        )}
       </View>
       {/* Room for two lines, so that the fields stand still while they are typed in. */}
       <View style={tw('-mb-2 min-h-12 flex-row items-center gap-2 border-t border-white/20 pt-2')}>

@@ -62,6 +62,18 @@ test('on a small phone the answer stays in sight', async ({ page, phone }) => {
   await expect(page.getByTestId('pinned-answer')).toHaveText('2 tinsof 5 L');
 });
 
+test.describe('on a small American phone', () => {
+  test.use({ locale: 'en-US', viewport: { width: 360, height: 640 } });
+
+  test('feet and inches each keep their unit beside them', async ({ page, phone }) => {
+    await phone.open('/tools/maths?calculator=pythagoras');
+    await fill(page, { 'Side A': '12', 'Side B': '7' });
+    const readout = page.getByTestId('readout');
+    await expect(readout).toHaveText('13 ft 10 11/16 in');
+    expect((await readout.getByText(/^10\s11\/16 in$/).boundingBox())!.height).toBeLessThan(60);
+  });
+});
+
 test.describe('where the decimal mark is a comma', () => {
   test.use({ locale: 'de-DE' });
 
