@@ -45,6 +45,8 @@ test('a new timer replaces a finished one like it, and never a running one', () 
 test('the status names the day unless that is today', () => {
   expect(statusOf(running(600), NOON, true)).toBe('Ends at 12:10');
   expect(statusOf(running(600), NOON + 900_000, true)).toBe('Done at 12:10');
+  expect(statusOf(running(13 * 3600), NOON, false)).toBe('Ends tomorrow at 1:00 am');
+  expect(statusOf(running(600), NOON + 86_400_000, true)).toBe('Done yesterday at 12:10');
   expect(statusOf(running(99 * 3600), NOON, true)).toMatch(/^Ends Fri 5 Jun.* at 15:00$/);
 });
 
