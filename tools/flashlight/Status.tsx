@@ -12,6 +12,9 @@ import type { FlashlightControl, Mode } from './useFlashlight';
 
 const WHILE_ON: Record<Mode, string> = { Steady: 'On', SOS: 'SOS', Strobe: 'Flashing', Morse: 'Sending' };
 
+/** The picture does not grow with the phone's text size. */
+const ON_PICTURE = { tone: 'white', maxFontSizeMultiplier: 1.1 } as const;
+
 function Signs({ letters }: { letters: Letter[] }): ReactNode {
   const { tw } = useLook();
   return letters.map(({ code }, place) => (
@@ -34,18 +37,18 @@ export function Status({ control, kind }: { control: FlashlightControl; kind: Te
   const doing = isReady ? WHILE_ON[mode] : 'Starting';
   return (
     <>
-      <Text testID="readout" aria-live="polite" kind={kind} tone="white">
+      <Text testID="readout" aria-live="polite" kind={kind} {...ON_PICTURE}>
         {isOn ? doing : 'Off'}
       </Text>
       <View style={tw('min-h-6 flex-row items-center gap-3')}>
         {mode === 'SOS' && <Signs letters={SOS_LETTERS} />}
         {letter && (
           <>
-            <Text kind="title" tone="white">
+            <Text kind="title" {...ON_PICTURE}>
               {letter.character}
             </Text>
             <Signs letters={[letter]} />
-            <Text kind="strong" tone="white" tabular>{`${place + 1} of ${message.letters.length}`}</Text>
+            <Text kind="strong" tabular {...ON_PICTURE}>{`${place + 1} of ${message.letters.length}`}</Text>
           </>
         )}
       </View>

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -18,8 +18,12 @@ import { TimerButtons } from './TimerButtons';
 import { TimerEntry } from './TimerEntry';
 import { LargeFace, SmallFace } from './TimerFace';
 
+/** What the longest preset needs at the usual text size. */
+const PRESET_WIDTH = 52;
+
 export function Timers(): ReactNode {
   const { tw } = useLook();
+  const { fontScale } = useWindowDimensions();
   const { newId } = useDevice();
   const { timers } = useRecords();
   const all = useStore(timers);
@@ -38,7 +42,10 @@ export function Timers(): ReactNode {
       <PageBody contentContainerStyle={tw('max-w-[520px] justify-center gap-2')}>
         <SectionLabel>Start in one tap</SectionLabel>
         <View style={tw('flex-row flex-wrap gap-2')}>
-          <Presets style={tw('min-w-[22%] grow px-2')} onStart={start} />
+          <Presets
+            style={[tw('w-[22%] grow px-1'), { minWidth: PRESET_WIDTH * fontScale }]}
+            onStart={start}
+          />
         </View>
         <TimerEntry onStart={start} />
       </PageBody>
