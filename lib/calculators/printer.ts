@@ -1,5 +1,13 @@
+import { clamp } from '@/lib/clamp';
 import type { DecimalMark } from '@/lib/device/system';
-import { formatFeetAndInches, formatInches, formatNumber, withSymbol } from '@/lib/numbers/format';
+import {
+  formatFeetAndInches,
+  formatInches,
+  formatNumber,
+  toDigits,
+  toSixteenth,
+  withSymbol,
+} from '@/lib/numbers/format';
 import type { UnitSystem } from '@/lib/records/settings';
 import { roundTo } from '@/lib/rounding';
 import { convert, unitById, type UnitId } from '@/lib/units';
@@ -23,12 +31,12 @@ export type Printer = {
 };
 
 const LENGTH_DECIMALS = { mm: 1, cm: 2, m: 3, in: 3, ft: 3 };
+const VOLUME_DECIMALS = { mm: 0, cm: 1, m: 3, in: 2, ft: 2 };
 
-/** Small values keep three significant digits, and a half that float error has left just short rounds up. */
+/** Small values keep three significant digits. */
 function rounded(value: number, decimals: number): number {
-  const nudged = value * (1 + 4 * Number.EPSILON);
   const leadingZeros = value === 0 ? 0 : -Math.ceil(Math.log10(Math.abs(value)));
-  return Number(nudged.toPrecision(Math.min(14, Math.max(3, decimals - leadingZeros))));
+  return toDigits(value, clamp(decimals - leadingZeros, 3, 14));
 }
 
 /** As a tape measure reads: "25 7/8 in", "2 ft 1 7/8 in" or "2 ft". */
@@ -48,7 +56,7 @@ export function printerFor({ system, unit: chosen, mark }: Notation): Printer {
 
   const length: Printer['length'] = (metres, units = chosen) => {
     const unit = inSystem(units, system);
-    const inches = Math.round(fromBase(metres, 'in') * 16) / 16;
+    const inches = toSixteenth(fromBase(metres, 'in'));
     if (system === 'metric' || inches === 0) return quantity(metres, unit, LENGTH_DECIMALS[unit]);
     return { text: onTape(inches, unit), value: roundTo(convert(inches, 'in', unit), 6), unit };
   };
@@ -58,7 +66,7 @@ export function printerFor({ system, unit: chosen, mark }: Notation): Printer {
     number,
     quantity,
     length,
-    area: (value) => quantity(value, `${chosen}2`),
-    volume: (value) => quantity(value, `${chosen}3`, chosen === 'm' ? 3 : 2),
+    area: (value) => quantity(value, `${chosen}2`, chosen === 'mm' ? 0 : 2),
+    volume: (value) => quantity(value, `${chosen}3`, VOLUME_DECIMALS[chosen]),
   };
 }

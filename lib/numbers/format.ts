@@ -14,12 +14,17 @@ export function formatRounded(value: number, decimals: number, mark: DecimalMark
 /** A float can fall just short of a half, which would round 161.13125 down while 1611.3125 goes up. */
 const PAST_FLOAT_NOISE = 1 + 8 * Number.EPSILON;
 
+export const toDigits = (value: number, digits: number): number =>
+  Number((value * PAST_FLOAT_NOISE).toPrecision(digits));
+
+export const toSixteenth = (inches: number): number => Math.round(inches * 16) / 16;
+
 /** To ten significant digits unless told otherwise, though no digit before the decimal mark is dropped. */
 export function formatNumber(value: number, mark: DecimalMark, digits: number = 10): string {
   const size = Math.abs(value);
   const isHuge = size >= 1e15;
   const isLong = size >= 10 ** digits && !isHuge;
-  const rounded = Number(isLong ? value.toFixed(0) : (value * PAST_FLOAT_NOISE).toPrecision(digits));
+  const rounded = isLong ? Number(value.toFixed(0)) : toDigits(value, digits);
   // Below a millionth, String turns to e-notation by itself.
   return (isHuge ? rounded.toExponential().replace('+', '') : String(rounded)).replace('.', mark);
 }
@@ -56,7 +61,7 @@ export const formatInches = (inches: number): string => `${formatFraction(inches
 
 /** "8 ft 2 7/16 in". It rounds before it splits, so the inches never reach 12. */
 export function formatFeetAndInches(inches: number): string {
-  const size = Math.round(Math.abs(inches) * 16) / 16;
+  const size = toSixteenth(Math.abs(inches));
   const feet = Math.floor(size / 12);
   return `${signOf(inches, size)}${feet > 0 ? `${feet} ft ` : ''}${formatInches(size % 12)}`;
 }

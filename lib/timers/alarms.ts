@@ -5,7 +5,7 @@ import type { Timer } from '@/lib/records/time';
 
 import { changeTimer, endOf, isRunning, stateAt, withoutAlarm } from './timer';
 
-export type AlarmKeeper = {
+type AlarmKeeper = {
   /** Gives each running timer one alarm, and takes away every other. */
   reconcile: () => void;
   /** Asks the phone what it really holds. Resolves to those of `ended` that no notification can have told of. */

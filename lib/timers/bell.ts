@@ -5,7 +5,7 @@ import type { Stop } from '@/lib/device/stream';
 const RING_MS = 60_000;
 const BUZZ_EVERY_MS = 1200;
 
-export type Bell = { ring: () => void; hush: Stop };
+type Bell = { ring: () => void; hush: Stop };
 
 /** Rings for a minute unless hushed. It always vibrates, as the volume may be down. */
 export function createBell({ speaker, vibrate, keepAwake }: Device): Bell {

@@ -3,7 +3,7 @@ import { cleanSum } from '@/lib/numbers/precision';
 import type { Sign, UnitId } from './categories';
 import { unitById } from './units';
 
-export type Conversion = { kind: 'value'; value: number } | { kind: 'problem'; message: string };
+type Conversion = { kind: 'value'; value: number } | { kind: 'problem'; message: string };
 
 /** Between two units of one category. It checks no range: see `convertChecked`. */
 export function convert(value: number, fromId: UnitId, toId: UnitId): number {

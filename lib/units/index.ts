@@ -1,6 +1,5 @@
 export type { Category, CategoryId, Sign, UnitId } from './categories';
 export { CATEGORIES, categoryById } from './categories';
-export type { Conversion } from './convert';
 export { convert, convertChecked } from './convert';
 export { formatInParts, formatQuantity } from './print';
 export type { Unit } from './units';

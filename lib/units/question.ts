@@ -27,7 +27,7 @@ export type Answer = {
 };
 
 /** There is an answer for each meaning of a word such as "cup", the likeliest first. Show them all. */
-export type Question = { kind: 'answers'; answers: Answer[] } | Problem;
+type Question = { kind: 'answers'; answers: Answer[] } | Problem;
 
 type Pair = [from: Unit, to: Unit];
 

@@ -11,7 +11,7 @@ import type { Link, Request, Side } from './memory';
 
 const TYPING_PAUSE_MS = 300;
 
-export type Requesting = {
+type Requesting = {
   request: Request;
   /** The request as of the last pause in typing, for work that should not hold up a key. */
   settled: Request;

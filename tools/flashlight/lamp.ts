@@ -12,7 +12,7 @@ import { play } from './player';
 const SHORTEST_CYCLE_MS = 1000 / MAX_STROBE_HZ;
 const HOST_TIMEOUT_MS = 8000;
 
-export type LampState = {
+type LampState = {
   isActive: boolean;
   /** False while a torch that works through the camera is waiting for it. */
   isReady: boolean;
