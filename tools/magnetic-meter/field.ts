@@ -4,8 +4,8 @@ import { USUAL_FIELD } from '@/lib/earth-field';
 import { formatLevel, type Display } from '@/lib/meter/display';
 import type { Bands } from '@/lib/meter/scale';
 import type { Detail } from '@/lib/records/entry';
-import { smooth } from '@/lib/smoothing';
-import { magnitude, type Vector } from '@/lib/vector';
+import { alphaAfter, smooth } from '@/lib/smoothing';
+import { magnitude, scale, type Vector } from '@/lib/vector';
 
 /** Above the wander of a phone's magnetometer. */
 const NOTICEABLE_UT = 2;
@@ -43,8 +43,16 @@ export function followField(
   sample: MotionSample,
 ): { field: MotionSample; lasted: number } | null {
   if (magnitude(sample) === 0) return null;
-  const gap = sample.t - (previous?.t ?? sample.t);
-  return { field: smooth(previous, sample), lasted: gap > 0 && gap <= LONGEST_GAP_SECONDS ? gap : 0 };
+  if (!previous || sample.t < previous.t) return { field: sample, lasted: 0 };
+  const gap = sample.t - previous.t;
+  // Strength is smoothed by itself, as smoothing the axes of a turning phone would shorten the field.
+  const before = magnitude(previous);
+  const strength = before + alphaAfter(gap) * (magnitude(sample) - before);
+  const direction = smooth(previous, sample);
+  return {
+    field: { ...scale(direction, strength / magnitude(direction)), t: sample.t },
+    lasted: gap <= LONGEST_GAP_SECONDS ? gap : 0,
+  };
 }
 
 /** Of strength alone: turning the phone swings the Earth's field between the axes, which would pass for metal. */

@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
 
 import { useMeter } from '@/components/meter/useMeter';
 import { useDevice } from '@/context/device';
 import { useBeeper } from '@/hooks/useBeeper';
 import { useChoices } from '@/hooks/useChoices';
-import { useLive } from '@/hooks/useLive';
 import { useSamples } from '@/hooks/useSamples';
 import type { MotionSample } from '@/lib/device/sensors';
 import type { Meter } from '@/lib/meter/meter';
@@ -34,10 +34,13 @@ export function useField(): Field {
   // Not remembered: the background has to be taken at the wall, not wherever the tool is opened.
   const [isFinding, setIsFinding] = useState(false);
   const meter = useMeter();
-  const axes = useLive<Vector | null>(null);
+  const [axes] = useState(() => createStore<Vector | null>(() => null));
   const latest = useRef<MotionSample | null>(null);
   /** Null until there is a field to take it from. */
   const background = useRef<number | null>(0);
+
+  // The axes change with the main figure, so that they agree with it and share its redraw.
+  useEffect(() => meter.live.subscribe(() => axes.setState(latest.current, true)), [axes, meter]);
 
   function log(field: Vector, lasted: number): void {
     if (background.current === null) background.current = magnitude(field);
@@ -47,7 +50,6 @@ export function useField(): Field {
   useSamples(magnetometer, (sample) => {
     const step = followField(latest.current, sample);
     latest.current = step && step.field;
-    axes.publish(latest.current);
     if (step) log(step.field, step.lasted);
     else meter.interrupt();
   });
