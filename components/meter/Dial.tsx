@@ -11,6 +11,8 @@ import { placeOn, type Scale } from '@/lib/meter/scale';
 const END_DEG = 108;
 /** The face is a disc with its foot cut off. This is its height in radii. */
 export const DIAL_HEIGHT = 1.52;
+/** How far in from the edge the ticks and numerals reach. */
+export const DIAL_RIM = 74;
 
 export const angleOn = (scale: Scale, value: number): number =>
   END_DEG * ((2 * placeOn(scale, value)) / (scale.marks.length - 1) - 1);

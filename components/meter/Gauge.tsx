@@ -13,7 +13,7 @@ import { formatFigure } from '@/lib/meter/display';
 import type { Log } from '@/lib/meter/log';
 import type { MeterProps } from '@/lib/meter/meter';
 
-import { angleOn, Dial, DIAL_HEIGHT } from './Dial';
+import { angleOn, Dial, DIAL_HEIGHT, DIAL_RIM } from './Dial';
 
 type Props = MeterProps & { radius: number };
 
@@ -26,6 +26,10 @@ const GLIDE = { duration: 110, easing: Easing.linear };
 /** A smaller move looks smooth without the cost of animating it. */
 const GLIDES_FROM_DEG = 2.5;
 const SHOWS_FROM_DEG = 0.4;
+
+/** The figure's size as a share of the radius, and a digit's width as a share of that size. */
+const FIGURE_SHARE = 0.38;
+const DIGIT_WIDTH = 0.62;
 
 function Pointer({ meter: { live }, display, radius, at }: Props & { at: keyof typeof POINTERS }): ReactNode {
   const { tw, colours } = useLook();
@@ -75,10 +79,17 @@ function Figure({ meter, display, radius }: Props): ReactNode {
     latest === null ? null : formatFigure(display, latest, mark),
   );
   const text = figure ?? '–';
-  const fitsLarge = text.length * 17 < radius - 68;
+  const fullSize = Math.round(radius * FIGURE_SHARE);
+  const fontSize = Math.min(fullSize, (2 * (radius - DIAL_RIM)) / (text.length * DIGIT_WIDTH));
   return (
     <Readout value={figure} unit={display.unit}>
-      <Text kind={fitsLarge ? 'display' : 'value'} centred tabular maxFontSizeMultiplier={1}>
+      <Text
+        kind="display"
+        centred
+        tabular
+        maxFontSizeMultiplier={1}
+        style={{ fontSize, lineHeight: fullSize + 8 }}
+      >
         {text}
       </Text>
       <Text kind="title" tone="secondary" centred maxFontSizeMultiplier={1.2}>
