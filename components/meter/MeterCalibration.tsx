@@ -14,6 +14,8 @@ import type { MeterProps } from '@/lib/meter/meter';
 import type { Amount } from '@/lib/numbers/amount';
 import type { CalibrationOutcome } from '@/lib/records/calibration';
 
+import { Verdict, type Warning } from './Verdict';
+
 const MEASURE_SECONDS = 3;
 
 type Measured = { average: number | null; problem?: string | null };
@@ -22,6 +24,8 @@ type Props = MeterProps & {
   storedAs: ToolId;
   /** How to set the phone and the trusted meter up. */
   firstStep: string;
+  /** What is wrong with the hardware at the moment. */
+  warning: Warning | null;
   readKnown: (text: string) => Amount;
   /** Why what has just been measured cannot be used, if it cannot. */
   findProblem?: () => string | null;
@@ -55,7 +59,7 @@ function Measuring({
 
 /** Averages a few seconds of a meter's raw reading, and matches that to what a trusted meter showed. */
 export function MeterCalibration(props: Props): ReactNode {
-  const { meter, display, storedAs, firstStep, readKnown, findProblem, calibrate, children } = props;
+  const { meter, display, storedAs, firstStep, warning, readKnown, findProblem, calibrate, children } = props;
   const [isMeasuring, setIsMeasuring] = useState(false);
   const [{ average, problem }, setMeasured] = useState<Measured>({ average: null });
   const [typed, setTyped] = useState('');
@@ -75,6 +79,7 @@ export function MeterCalibration(props: Props): ReactNode {
       outcome={problem ? { kind: 'refused', message: problem } : outcome}
     >
       <Readings meter={meter} display={display} average={average} />
+      {warning && <Verdict isWarning {...warning} />}
       <Button
         label={isMeasuring ? 'Cancel' : 'Measure'}
         fill={isMeasuring || average !== null ? 'soft' : 'solid'}

@@ -5,6 +5,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 
+export type Warning = { words: string; remark: string };
+
 type Props = { words: string; isWarning?: boolean; remark?: string; children?: ReactNode };
 
 /** What the reading means. It keeps its height, so that the gauge stays still. */

@@ -61,6 +61,8 @@ test('a calibrated sound meter reads the known level', async ({ page, phone }) =
   await phone.open('/calibrate/sound-meter');
   await page.getByRole('textbox', { name: 'Known level' }).fill('72 dB');
   await button(page, 'Measure').click();
+  await page.clock.fastForward(1500);
+  await expectShown(page, { verdict: 'gives nothing' });
   await phone.playTone({ ...tone, seconds: 4 });
   await expect(page.getByText('raised by 18.0 dB')).toBeVisible();
   await button(page, 'Save').click();

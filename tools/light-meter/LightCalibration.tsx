@@ -11,7 +11,7 @@ import { useLight } from './useLight';
 
 function Matching(): ReactNode {
   const { mark, read } = useNumbers();
-  const { meter, camera, unit } = useLight();
+  const { meter, camera, warning, unit } = useLight();
   const display = lightDisplay(unit, UNCALIBRATED.scale);
   const placing = camera ? 'aim the camera at plain paper' : 'lay the phone face up';
   return (
@@ -20,6 +20,7 @@ function Matching(): ReactNode {
       meter={meter}
       display={display}
       firstStep={`In steady light, ${placing} beside a meter you trust.`}
+      warning={warning}
       readKnown={(text) => read(text, { unit, sign: 'positive' })}
       calibrate={(lux, known) => calibrateLight(display.convert(lux), known, mark)}
     >

@@ -26,16 +26,9 @@ const UNITS = [
 ] as const;
 
 function Meaning({ light, correction }: { light: Light; correction: number }): ReactNode {
-  const { meter, camera, lacksExposure } = light;
+  const { meter, camera, warning } = light;
   const words = useWords({ meter, display: lightDisplay('lx', correction) }, VERDICTS);
-  if (lacksExposure)
-    return (
-      <Verdict
-        isWarning
-        words="The camera gives no exposure"
-        remark="Without it, the light cannot be estimated"
-      />
-    );
+  if (warning) return <Verdict isWarning {...warning} />;
   const remark = camera ? 'Estimated from the camera’s exposure' : 'From the light sensor, above the screen';
   return <Verdict words={words ?? `Waiting for the ${camera ? 'camera' : 'sensor'}`} remark={remark} />;
 }

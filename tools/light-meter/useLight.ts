@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { useCamera, type Camera } from '@/components/camera/useCamera';
 import { useMeter } from '@/components/meter/useMeter';
+import type { Warning } from '@/components/meter/Verdict';
 import { useDevice, useHardware } from '@/context/device';
 import { useSetting } from '@/context/records';
 import { useChoices } from '@/hooks/useChoices';
@@ -23,13 +24,17 @@ const CHOICES = defineChoicesPerSystem(
 );
 
 const TICK_MS = 200;
+const NO_EXPOSURE = {
+  words: 'The camera gives no exposure',
+  remark: 'Without it, the light cannot be estimated',
+};
 
 export type Light = {
   /** Logs raw lux. */
   meter: Meter;
   /** Null where there is a light sensor. Otherwise it needs a `Viewfinder`. */
   camera: Camera | null;
-  lacksExposure: boolean;
+  warning: Warning | null;
   unit: LightUnit;
   setUnit: (unit: LightUnit) => void;
 };
@@ -74,7 +79,7 @@ export function useLight(): Light {
   return {
     meter,
     camera: hasSensor ? null : camera,
-    lacksExposure: lacksExposure && isRunning,
+    warning: lacksExposure && isRunning ? NO_EXPOSURE : null,
     unit,
     setUnit: (chosen) => choose({ unit: chosen }),
   };

@@ -15,12 +15,7 @@ import { readingOf, type Display } from '@/lib/meter/display';
 import { calibratedDetail, detailsFrom } from '@/lib/records/entry';
 
 import { COMPARISONS, soundDisplay } from './decibels';
-import { useSound, type Sound, type Trouble } from './useSound';
-
-const TROUBLES: Record<Trouble, { words: string; remark: string }> = {
-  clipping: { words: 'The microphone is clipping', remark: 'The sound is louder than it can measure' },
-  silent: { words: 'The microphone gives nothing', remark: 'It may be muted, or in use by another app' },
-};
+import { TROUBLES, useSound, type Sound } from './useSound';
 
 type Props = { sound: Sound; display: Display; isCalibrated: boolean };
 

@@ -19,7 +19,12 @@ const WATCH_MS = 1500;
 /** Long enough to read the warning about a single bang. */
 const CLIP_WARNING_SECONDS = 1.5;
 
-export type Trouble = 'clipping' | 'silent';
+export const TROUBLES = {
+  clipping: { words: 'The microphone is clipping', remark: 'The sound is louder than it can measure' },
+  silent: { words: 'The microphone gives nothing', remark: 'It may be muted, or in use by another app' },
+};
+
+type Trouble = keyof typeof TROUBLES;
 
 export type Sound = {
   meter: Meter;
