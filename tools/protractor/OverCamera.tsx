@@ -35,7 +35,9 @@ function Overlay({ figure, width, height }: Size & { figure: Movable<Figure> }):
           testID="vertex"
           style={tw('flex-1 rounded-full border border-card')}
         >
-          <View style={tw('flex-1 rounded-full border-[3px] border-accent')} />
+          <View style={tw('flex-1 rounded-full border-[3px] border-accent')}>
+            <View style={tw('flex-1 rounded-full border border-card')} />
+          </View>
         </View>
       </Handle>
       <ArmHandles figure={figure} board={board} />

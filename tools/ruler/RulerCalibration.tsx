@@ -26,7 +26,7 @@ const METHODS = [
 ] as const;
 
 const STEPS = {
-  card: ['Lay a card’s short edge on the ticks.', 'Drag A and B to its sides, and save.'],
+  card: ['Lay a bank card on the ticks.', 'Drag A and B to its sides, and save.'],
   typed: ['Type the length of something flat.', 'Drag A and B to its ends, and save.'],
 };
 
@@ -70,9 +70,7 @@ export function RulerCalibration(): ReactNode {
         <View style={tw('max-w-80 flex-1 gap-3')}>
           {/* Beside the rule, as above it a small phone would have no room for the card. */}
           <Segments label="Reference" options={METHODS} value={method} onChange={setMethod} />
-          {method === 'card' ? (
-            <BankCard />
-          ) : (
+          {method === 'typed' && (
             <NumberField
               label="True length"
               suffix={unit}
@@ -83,6 +81,7 @@ export function RulerCalibration(): ReactNode {
             />
           )}
           <MarkerNudgers rule={rule} markers={markers} />
+          {method === 'card' && <BankCard />}
         </View>
       </View>
     </GuidedCalibration>
