@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useNumbers } from '@/hooks/useNumbers';
+import { useDevice } from '@/context/device';
 import { readQuestion } from '@/lib/units/question';
 
 /** Home has been drawn by then, and no thumb has reached it. */
@@ -8,9 +8,9 @@ const LULL_MS = 400;
 
 /** Builds the unit tables ahead of the first key, in search or in any number field. */
 export function useWarmUp(): void {
-  const { mark } = useNumbers();
+  const { info } = useDevice();
   useEffect(() => {
-    const lull = setTimeout(() => readQuestion('1 m to ft', mark), LULL_MS);
+    const lull = setTimeout(() => readQuestion('1 m to ft', info.decimalMark), LULL_MS);
     return () => clearTimeout(lull);
-  }, [mark]);
+  }, [info]);
 }
