@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { clamp } from '@/lib/clamp';
-import { withSymbol } from '@/lib/numbers/format';
+import { thousandsOf, withSymbol } from '@/lib/numbers/format';
 
+import { Grouped, THOUSANDS_GAP } from './Grouped';
 import { Text } from './Text';
 
 /** As shares of the number's font size. */
@@ -22,11 +23,12 @@ export function FittedQuantity({ number, symbol, inset }: Props): ReactNode {
   const room = useWindowDimensions().width - inset;
   const [figure, ...words] = withSymbol(number, symbol).split(' ');
   const ending = words.map((word) => ` ${word}`).join('');
-  const widthInEms = DIGIT_WIDTH * (figure.length + ending.length * SYMBOL_SIZE);
+  const gaps = (thousandsOf(figure).length - 1) * THOUSANDS_GAP;
+  const widthInEms = DIGIT_WIDTH * (figure.length + ending.length * SYMBOL_SIZE) + gaps;
   const fontSize = clamp(Math.floor(room / widthInEms), 20, 40);
   return (
     <Text kind="value" tone="white" tabular allowFontScaling={false} style={{ fontSize }}>
-      {figure}
+      <Grouped number={figure} fontSize={fontSize} />
       <Text kind="value" tone="white" allowFontScaling={false} style={{ fontSize: fontSize * SYMBOL_SIZE }}>
         {ending}
       </Text>
