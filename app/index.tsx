@@ -1,18 +1,19 @@
 import { useState, type ReactNode } from 'react';
 
 import { HomeBar } from '@/components/home/HomeBar';
+import { Rehearsal } from '@/components/home/Rehearsal';
 import { SearchResults } from '@/components/home/SearchResults';
 import { Shelves } from '@/components/home/Shelves';
-import { useWarmUp } from '@/components/home/useWarmUp';
 import { StorageBanner } from '@/components/StorageBanner';
 import { Page, PageBody } from '@/components/ui/Page';
 import { SearchField } from '@/components/ui/SearchField';
+import { toolById } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
+import { ToolScreen } from '@/tools/ToolScreen';
 
 export default function HomeRoute(): ReactNode {
   const { tw } = useLook();
   const [query, setQuery] = useState('');
-  useWarmUp();
   return (
     <Page plain header={<HomeBar />}>
       <PageBody contentContainerStyle={tw('max-w-[1200px]')}>
@@ -26,6 +27,10 @@ export default function HomeRoute(): ReactNode {
         />
         {query.trim() === '' ? <Shelves /> : <SearchResults query={query} onAsk={setQuery} />}
       </PageBody>
+      {/* It brings the shell of every tool, the number field, and the units that search needs. */}
+      <Rehearsal afterMs={200}>
+        <ToolScreen tool={toolById('converter')} />
+      </Rehearsal>
     </Page>
   );
 }
