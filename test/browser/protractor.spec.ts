@@ -41,7 +41,10 @@ test('with the camera refused, the arms and tilt still measure', async ({ page, 
   await button(page, 'Save').click();
   await expect(page.getByText('Saved to notebook')).toBeVisible();
   await phone.open('/notebook');
-  await expect(page.getByTestId('entry')).toContainText('120.0°');
+  await expect(page.getByTestId('entry')).toContainText('60.0° corner, 120.0° turn');
+  await page.getByTestId('entry').click();
+  await button(page, 'Mitre this angle').click();
+  await expect(page.getByRole('textbox', { name: /corner/i })).toHaveValue('60');
 });
 
 test('the vertex and arms are dragged over a live, then a frozen picture', async ({ page, phone }) => {

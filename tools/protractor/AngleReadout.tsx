@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
-import { detailsFrom } from '@/lib/records/entry';
 import { roundTo } from '@/lib/rounding';
 
 import { wedgeOf, type Figure } from './geometry';
@@ -31,17 +30,10 @@ export function AngleReadout({ figure, mode, isBlank, pictureUri }: Props): Reac
   useSaveButton(
     () =>
       reading && {
-        headline: reading.angle,
-        value,
+        ...reading.saved,
         unit: '°',
         pictureUri,
-        details: [
-          ...others,
-          ...detailsFrom({
-            Mode: MODE_NAMES[mode],
-            Reading: mode === 'tilt' && 'How far the phone turned. The corner is the supplement',
-          }),
-        ],
+        details: [...others, { label: 'Mode', value: MODE_NAMES[mode] }],
       },
   );
 
