@@ -10,7 +10,7 @@ import { useLook } from '@/context/look';
 import { useCalibration } from '@/hooks/useCalibration';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
-import { calibratedDetail } from '@/lib/records/entry';
+import { calibratedDetail, detailsFrom } from '@/lib/records/entry';
 
 import { gapOf, type Markers } from './markers';
 import { calibratedScale } from './scale';
@@ -30,7 +30,7 @@ export function LengthReadout({ unit, markers }: { unit: RulerUnit; markers: Mov
     headline: `${figure} ${unit}`,
     value,
     unit,
-    details: [calibratedDetail(isCalibrated)],
+    details: [...detailsFrom({ Decimal: unit === 'in' && aside }), calibratedDetail(isCalibrated)],
   }));
 
   return (
