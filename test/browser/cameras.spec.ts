@@ -152,6 +152,12 @@ test('a snapshot has a thumbnail, zooms, can be read, and its file goes with its
   await expect.poll(async () => (await saved.boundingBox()).height).toBeCloseTo(2 * height, 0);
   await button(page, 'Read text').click();
   await expectPlateRead(page);
+  await phone.setStorageFull(true);
+  await button(page, 'Save to notebook').click();
+  await expect(toast(page)).toContainText('Could not save');
+  await phone.setStorageFull(false);
+  await button(page, 'Save to notebook').click();
+  await expect(toast(page)).toContainText('Saved to notebook');
   await button(page, 'Back').click();
   expect(await phone.keptPictures()).toHaveLength(1);
 
