@@ -14,8 +14,8 @@ export const CalibrationSchema = v.object({
   edgeOffsets: v.record(v.picklist(['bottom', 'right', 'top', 'left']), finite),
   /** Ruler and light meter: true value over raw value. */
   scale: v.pipe(finite, v.gtValue(0)),
-  /** Ruler: the screen's short side in layout points at the time, which a change of display size alters. */
-  screenWidth: v.nullable(finite),
+  /** Ruler: the screen's short side by the density that the phone reported at the time. */
+  screenWidthMm: v.nullable(finite),
   headingOffsetDeg: finite,
   /** Compass: the phone's own field in µT. */
   magneticBias: v.object({ x: finite, y: finite, z: finite }),
@@ -31,7 +31,7 @@ export const UNCALIBRATED: Corrections = {
   offsetY: 0,
   edgeOffsets: {},
   scale: 1,
-  screenWidth: null,
+  screenWidthMm: null,
   headingOffsetDeg: 0,
   magneticBias: ZERO_VECTOR,
   dbOffset: 94,

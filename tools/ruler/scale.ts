@@ -21,7 +21,7 @@ const WIDEST_DRIFT = 1.6;
 /** `width` is the short side in layout points. */
 export type Screen = ScreenDensity & { width: number };
 
-type RulerCorrections = Pick<Corrections, 'scale' | 'screenWidth'>;
+type RulerCorrections = Pick<Corrections, 'scale' | 'screenWidthMm'>;
 
 const rawWidthMm = ({ width, pointsPerInch }: Screen): number => (width * MM_PER_INCH) / pointsPerInch;
 
@@ -31,8 +31,8 @@ const isWithinFactor = (ratio: number, factor: number): boolean => ratio <= fact
  * A calibration finds how wide the glass is, so it holds whatever density or display size the phone reports
  * later. Null if this screen has none.
  */
-export function calibratedScale(screen: Screen, { scale, screenWidth }: RulerCorrections): number | null {
-  const drift = (screenWidth ?? 0) / rawWidthMm(screen);
+export function calibratedScale(screen: Screen, { scale, screenWidthMm }: RulerCorrections): number | null {
+  const drift = (screenWidthMm ?? 0) / rawWidthMm(screen);
   return isWithinFactor(drift, WIDEST_DRIFT) ? scale * drift : null;
 }
 
@@ -65,7 +65,7 @@ export function calibrateRuler(
   return {
     kind: 'found',
     message: percent === 0 ? 'The ruler already reads true.' : `Readings will be ${change}.`,
-    corrections: { scale, screenWidth: rawWidthMm(screen) },
+    corrections: { scale, screenWidthMm: rawWidthMm(screen) },
   };
 }
 
