@@ -8,12 +8,13 @@ import { fillNotebookOnce, storageFor } from './browser/storage';
 import { createSimulatedPhone } from './phone';
 import type { PhoneControls } from './phone/controls';
 import type { PhoneSetup } from './phone/setup';
+import { simulate } from './simulation';
 
 function simulateOnFirstUse(phone: PhoneControls): void {
   const unsubscribe = phone.store.subscribe(({ held }) => {
     if (held.every((name) => name === 'keep-awake')) return;
     unsubscribe();
-    void import('./simulation').then(({ simulate }) => simulate(phone));
+    simulate(phone);
   });
 }
 

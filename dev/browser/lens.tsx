@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Lens } from '../phone/camera';
 import type { PhoneState, PhoneStore } from '../phone/state';
+import { paintView } from '../scene';
 import { openComputerMedia } from './media';
 
 const PHOTO_SIZE = { width: 1200, height: 1600 };
@@ -11,7 +12,7 @@ const WEBCAM_FRAME_MS = 40;
 let webcam: HTMLVideoElement | null = null;
 
 async function paint(canvas: HTMLCanvasElement | null, state: PhoneState): Promise<void> {
-  if (canvas) await (await import('../scene')).paintView(canvas, state, webcam);
+  if (canvas) await paintView(canvas, state, webcam);
 }
 
 function View({ store }: { store: PhoneStore }): ReactNode {
