@@ -26,13 +26,11 @@ function Converter({ link }: { link: Link }): ReactNode {
 
   return (
     <>
-      <PageBody>
-        <View style={tw('min-h-11')}>
-          {listed && <CategoryRow value={categoryOf(request.from)} onChange={chooseCategory} />}
-        </View>
-        <PairCard request={request} onType={type} onSwap={swap} onPick={pick} />
-        {listed && <EveryUnit request={listed} />}
-      </PageBody>
+      <View style={tw('min-h-11')}>
+        {listed && <CategoryRow value={categoryOf(request.from)} onChange={chooseCategory} />}
+      </View>
+      <PairCard request={request} onType={type} onSwap={swap} onPick={pick} />
+      {listed && <EveryUnit request={listed} />}
       {picking && (
         <UnitSheet
           title={`Convert ${picking}`}
@@ -48,5 +46,9 @@ function Converter({ link }: { link: Link }): ReactNode {
 /** Opens filled in from `?value=5&from=ft&to=cm`, and starts afresh on another such link. */
 export function LinkedConverter(): ReactNode {
   const { value, from, to } = useLocalSearchParams();
-  return <Converter key={[value, from, to].join()} link={{ value, from, to }} />;
+  return (
+    <PageBody>
+      <Converter key={[value, from, to].join()} link={{ value, from, to }} />
+    </PageBody>
+  );
 }
