@@ -16,9 +16,9 @@ if (ownsPanel) roomForFrame.addEventListener('change', () => window.location.rel
 if (ownsPanel && roomForFrame.matches) {
   void import('./panel').then(({ showFrame }) => showFrame());
 } else {
-  // A static import would run the app in the framing window too, and a dynamic one would slow its start.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { launch } = require('./launch') as typeof import('./launch');
-  void launch(setup);
-  if (ownsPanel) addHandle();
+  // Loaded apart, so that the framing window does not parse the app as well.
+  void import('./launch').then(async ({ launch }) => {
+    await launch(setup);
+    if (ownsPanel) addHandle();
+  });
 }
