@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import 'expo';
 
 import { addHandle } from './handle';
+import { launch } from './launch';
 
 const setup = window.parent.phoneSetup ?? {};
 const ownsPanel = !setup.scripted && window.parent === window;
@@ -16,9 +17,6 @@ if (ownsPanel) roomForFrame.addEventListener('change', () => window.location.rel
 if (ownsPanel && roomForFrame.matches) {
   void import('./panel').then(({ showFrame }) => showFrame());
 } else {
-  // Loaded apart, so that the framing window does not parse the app as well.
-  void import('./launch').then(async ({ launch }) => {
-    await launch(setup);
-    if (ownsPanel) addHandle();
-  });
+  void launch(setup);
+  if (ownsPanel) addHandle();
 }

@@ -1,7 +1,5 @@
 import { registerRootComponent } from 'expo';
 
-import { Root } from '@/Root';
-
 import { browserHost } from './browser/host';
 import { rememberPhone } from './browser/memory';
 import { fillNotebookOnce, storageFor } from './browser/storage';
@@ -20,11 +18,14 @@ function simulateOnFirstUse(phone: PhoneControls): void {
 
 /** Runs the app in this window, on a simulated phone. */
 export async function launch(setup: PhoneSetup): Promise<void> {
+  // Fetched apart, so that the window round the frame does not parse the app as well.
+  const loading = import('@/Root');
   const storage = storageFor(setup.notebookEntries);
   const { device, controls } = createSimulatedPhone(setup, { ...browserHost, storage });
   window.phone = controls;
   window.addEventListener('pagehide', () => rememberPhone(controls, setup));
   if (!setup.scripted) simulateOnFirstUse(controls);
   if (setup.notebookEntries) await fillNotebookOnce(setup.notebookEntries);
+  const { Root } = await loading;
   registerRootComponent(() => <Root device={device} />);
 }
