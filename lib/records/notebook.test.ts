@@ -109,7 +109,7 @@ test('a note that outgrows its part moves to the next, and no part passes 512 KB
 
 test('the newest entries show first, and a save rewrites only the last part', async () => {
   const storage = await storeOf(5000);
-  const keys = (await storage.getAllKeys()).sort();
+  const keys = (await storage.getAllKeys()).sort(new Intl.Collator('en', { numeric: true }).compare);
   const [read, written] = [jest.spyOn(storage, 'getItem'), jest.spyOn(storage, 'setItem')];
   const notebook = await open(storage);
   expect(read.mock.calls.flat()).toEqual([...keys].reverse());

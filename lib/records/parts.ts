@@ -11,7 +11,9 @@ import {
 } from './slot';
 
 /** Android cannot read back a value over about 2 MB, so the notebook is stored in parts well under that. */
-export const PART_BYTES = 512 * 1024;
+const PART_BYTES = 512 * 1024;
+/** A continuation takes no new entry past this, which keeps a save cheap however long the notebook grows. */
+const OPEN_CONTINUATION_BYTES = 128 * 1024;
 
 const FRAME_MS = 16;
 const PART_KEY = /^notebook(?:\.([1-9]\d*))?$/;
@@ -95,10 +97,16 @@ export async function openParts(
       const replaced = part.entries.get(entry.id);
       return bytesOf(part) + sizeInList(entry) - (replaced ? sizeInList(replaced) : 0);
     };
-    const hasRoom = (part?: Part): boolean =>
-      (part?.slot.fault === null || part?.slot.fault === 'damaged') && bytesWithEntry(part) <= PART_BYTES;
+    const withRoom = (part: Part | undefined, limit: number): Part | undefined =>
+      (part?.slot.fault === null || part?.slot.fault === 'damaged') && bytesWithEntry(part) <= limit
+        ? part
+        : undefined;
     const home = homes.get(entry.id);
-    const part = [home, parts.at(-1)].find(hasRoom) ?? addPart();
+    const last = parts.at(-1);
+    const part =
+      withRoom(home, PART_BYTES) ??
+      withRoom(last, last?.number === 0 ? PART_BYTES : OPEN_CONTINUATION_BYTES) ??
+      addPart();
     if (part !== home) drop(entry.id);
     part.bytes = bytesWithEntry(part);
     part.entries.set(entry.id, entry);
