@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { EmptyGesture } from '@/components/home/EmptyGesture';
 import { HomeBar } from '@/components/home/HomeBar';
 import { Rehearsal } from '@/components/home/Rehearsal';
 import { SearchResults } from '@/components/home/SearchResults';
@@ -30,6 +31,9 @@ export default function HomeRoute(): ReactNode {
       {/* It brings the shell of every tool, the number field, and the units that search needs. */}
       <Rehearsal afterMs={200}>
         <ToolScreen tool={toolById('converter')} />
+      </Rehearsal>
+      <Rehearsal afterMs={1400}>
+        <EmptyGesture />
       </Rehearsal>
     </Page>
   );

@@ -1,4 +1,6 @@
-import { startTransition, Suspense, use, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, Suspense, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+
+import { useWhileActive } from '@/hooks/useWhileActive';
 
 const NEVER = new Promise<null>(() => {});
 
@@ -14,14 +16,15 @@ function Finish({ onFinish }: { onFinish: () => void }): ReactNode {
  * That loads their code and compiles their styles, which is a third of the time that a first visit takes.
  */
 export function Rehearsal({ afterMs, children }: { afterMs: number; children: ReactNode }): ReactNode {
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => {
-    const wait = setTimeout(() => startTransition(() => setIsDue(true)), afterMs);
-    return () => clearTimeout(wait);
+  const [stage, setStage] = useState<'waiting' | 'due' | 'over'>('waiting');
+  const wait = useCallback(() => {
+    const timeout = setTimeout(() => startTransition(() => setStage('due')), afterMs);
+    return () => clearTimeout(timeout);
   }, [afterMs]);
+  useWhileActive(stage === 'waiting' ? wait : null);
   return (
-    isDue && (
-      <Suspense fallback={<Finish onFinish={() => setIsDue(false)} />}>
+    stage === 'due' && (
+      <Suspense fallback={<Finish onFinish={() => setStage('over')} />}>
         {children}
         <Suspend />
       </Suspense>
