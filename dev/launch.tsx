@@ -19,7 +19,7 @@ function simulateOnFirstUse(phone: PhoneControls): void {
 /** Runs the app in this window, on a simulated phone. */
 export async function launch(setup: PhoneSetup): Promise<void> {
   // Fetched apart, so that the window round the frame does not parse the app as well.
-  const loading = import('@/Root');
+  const loading = import('./root');
   const storage = storageFor(setup.notebookEntries);
   const { device, controls } = createSimulatedPhone(setup, { ...browserHost, storage });
   window.phone = controls;
