@@ -19,14 +19,15 @@ export function ToastCard({ toast, at }: { toast: Toast; at: ToastPlace }): Reac
   const { dismiss } = useToaster();
   const { message, isFailure, action } = toast;
   const place = at === 'title' ? [tw('inset-x-15'), { top: top + 6 }] : tw('inset-x-4 bottom-4');
+  const width = at === 'title' ? 'w-full max-w-80' : 'max-w-full';
   const type = { kind: 'strong', maxFontSizeMultiplier: at === 'title' ? 1.3 : 2 } as const;
   return (
     <View style={[tw('pointer-events-box-none absolute items-center'), place]}>
-      <View testID="toast" style={tw('min-h-12 max-w-full flex-row rounded-3xl bg-card shadow-lg')}>
+      <View testID="toast" style={tw('min-h-12 flex-row rounded-3xl bg-card shadow-lg', width)}>
         <Pressable
           accessible={false}
           tabIndex={-1}
-          style={tw('shrink flex-row items-center gap-2 py-1 pl-3.5', !action && 'pr-4')}
+          style={tw('shrink grow flex-row items-center gap-2 py-1 pl-3.5', !action && 'pr-4')}
           onPress={dismiss}
         >
           {!action && (

@@ -108,6 +108,24 @@ test('a double tap opens one screen, and the toast leaves a tool’s controls fr
   await expect(page.getByTestId('entry')).toHaveCount(1);
 });
 
+test('a sheet does not hang over the screen that a notification opens', async ({ page, phone }) => {
+  await page.clock.install();
+  await phone.open('/tools/timers');
+  await page.getByRole('button', { name: /^(Start )?1 min/ }).click();
+  await button(page, 'Back').click();
+  await page.getByTestId('tile-bubble-level').click();
+  await button(page, 'Options').click();
+  await phone.setForeground(false);
+  await page.clock.fastForward(61_000);
+  await expect.poll(() => phone.notifications()).toHaveLength(1);
+  await phone.tapNotification((await phone.notifications())[0].id);
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await button(page, 'Back').click();
+  await button(page, 'Options').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test('damaged data is reported, and not shown as an empty notebook', async ({ page, phone }) => {
   await phone.open('/notebook');
   await page.evaluate(() => localStorage.setItem('notebook', '{"format":1,"data":[{"id":'));

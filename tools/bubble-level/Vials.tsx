@@ -6,6 +6,7 @@ import type { Level } from '@/components/level/useLevel';
 import type { Size } from '@/components/ui/Stage';
 import { Tinted } from '@/components/ui/Tinted';
 import { useLook } from '@/context/look';
+import { clamp } from '@/lib/clamp';
 import { isEdge, turnOf } from '@/lib/level/tilt';
 
 import { TiltReadout } from './TiltReadout';
@@ -40,16 +41,17 @@ export function Vials({ width, height, level, aim }: Props): ReactNode {
     );
   }
 
-  const length = height - THIN - GAP;
+  const thickness = clamp(width / 5, THIN, THICK);
+  const length = height - thickness - GAP;
   return (
     <View style={{ width, gap: GAP }}>
-      {vial('x', width, THIN)}
+      {vial('x', width, thickness)}
       <View style={tw('flex-row items-center gap-2')}>
-        <View style={[tw('items-center justify-center'), { width: THIN, height: length }]}>
-          <View style={{ transform: [{ rotate: '-90deg' }] }}>{vial('y', length, THIN)}</View>
+        <View style={[tw('items-center justify-center'), { width: thickness, height: length }]}>
+          <View style={{ transform: [{ rotate: '-90deg' }] }}>{vial('y', length, thickness)}</View>
         </View>
         <View style={tw('flex-1')}>
-          <TiltReadout level={level} aim={aim} />
+          <TiltReadout level={level} aim={aim} roomy={thickness > THIN} />
         </View>
       </View>
     </View>
