@@ -9,14 +9,14 @@ import { openParts } from './parts';
 import type { WriteQueue } from './queue';
 import type { Fault } from './slot';
 
-export const ENTRY_LIMIT = 20_000;
-export const TEXT_LIMIT = 50_000;
+const ENTRY_LIMIT = 20_000;
+const TEXT_LIMIT = 50_000;
 
 export const COULD_NOT_SAVE = 'Could not save';
 const NOTEBOOK_FULL = 'The notebook is full at 20,000 entries. Delete some to save more.';
 const TEXT_TOO_LONG = 'That is over 50,000 characters, too long for one entry. You can still copy it.';
 
-export type NotebookState = {
+type NotebookState = {
   /** Until it is, `entries` holds only the newest. */
   isLoaded: boolean;
   /** Newest first. */
@@ -62,7 +62,8 @@ export function openNotebook(
     // No save can start before this ends, so no picture is on its way to a new entry.
     const owned = new Set(entries().map(({ imageUri }) => imageUri));
     strays = (await device.images.kept().catch(() => [])).filter((path) => !owned.has(path));
-    if (parts.isWhole) await deleteImages(strays);
+    // Android deletes a database that it fails to open, so an empty notebook proves nothing.
+    if (parts.isWhole && entries().length > 0) await deleteImages(strays);
     setState({ isLoaded: true, faults: parts.faults });
     return parts;
   });
