@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLook } from '@/context/look';
 import type { Detail } from '@/lib/records/entry';
@@ -10,12 +10,15 @@ type Props = { stats: readonly Detail[]; onGradient?: boolean };
 
 function Stat({ label, value, onGradient }: Detail & Pick<Props, 'onGradient'>): ReactNode {
   const { tw } = useLook();
+  const { width, fontScale } = useWindowDimensions();
+  // Large text leaves room for only two in a row.
+  const share = width / fontScale < 280 ? 'w-2/5 grow' : 'flex-1';
   const tone = onGradient ? 'white' : undefined;
   const fill = onGradient ? 'border-white/15 bg-black/20' : 'border-outline bg-card';
   return (
     <View
       accessible
-      style={tw('flex-1 items-center justify-center gap-0.5 rounded-2xl border px-1.5 py-2.5', fill)}
+      style={tw('items-center justify-center gap-0.5 rounded-2xl border px-1.5 py-2.5', share, fill)}
     >
       <Text kind="label" tone={tone} centred maxFontSizeMultiplier={1.3}>
         {label}
@@ -31,7 +34,7 @@ function Stat({ label, value, onGradient }: Detail & Pick<Props, 'onGradient'>):
 export function Stats({ stats, onGradient }: Props): ReactNode {
   const { tw } = useLook();
   return (
-    <View style={tw('flex-row gap-2')}>
+    <View style={tw('flex-row flex-wrap gap-2')}>
       {stats.map(({ label, value }) => (
         <Stat key={label} label={label} value={value} onGradient={onGradient} />
       ))}
