@@ -7,7 +7,7 @@ export const TYPEFACES = {
 
 export const ICON_FONT = 'ionicons';
 
-export type TextKindSpec = {
+type TextKindSpec = {
   size: number;
   line: number;
   weight: keyof typeof TYPEFACES;

@@ -1,4 +1,4 @@
-export type Queue = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
+type Queue = <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in order. A failure reaches only its own caller. */
 export function createQueue(): Queue {

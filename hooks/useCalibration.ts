@@ -4,7 +4,7 @@ import type { ToolId } from '@/constants/catalogue';
 import { useRecords } from '@/context/records';
 import { UNCALIBRATED, type Calibration, type Corrections } from '@/lib/records/calibration';
 
-export type CalibrationControl = {
+type CalibrationControl = {
   corrections: Corrections;
   isCalibrated: boolean;
   /** Replaces the given corrections and keeps the others. Resolves to whether it was stored. */

@@ -15,7 +15,7 @@ import { openRecords, type Records } from '@/lib/records';
 import { COULD_NOT_SAVE } from '@/lib/records/notebook';
 import { createToaster, type Toaster } from '@/lib/toaster';
 
-export type Launched = { records: Records; hardware: ReadonlySet<Hardware>; toaster: Toaster };
+type Launched = { records: Records; hardware: ReadonlySet<Hardware>; toaster: Toaster };
 
 const FONT_FILES = {
   [TYPEFACES[400]]: SpaceGrotesk_400Regular,

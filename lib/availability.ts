@@ -3,7 +3,7 @@ import { HARDWARE_NAMES, type Hardware } from '@/constants/hardware';
 
 export const UNSUPPORTED = 'Not supported on this device';
 
-export type ToolAvailability = { toolId: ToolId; available: boolean; reason: string | null };
+type ToolAvailability = { toolId: ToolId; available: boolean; reason: string | null };
 
 export function availabilityOf(tool: Tool, present: ReadonlySet<Hardware>): ToolAvailability {
   const { requires = [], requiresOneOf = [] } = tool;

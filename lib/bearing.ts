@@ -2,7 +2,7 @@ import { wrap360 } from './angles';
 
 const CARDINALS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
-export type Cardinal = (typeof CARDINALS)[number];
+type Cardinal = (typeof CARDINALS)[number];
 
 /** The nearest whole degree from 0 to 359, so 359.6 is 0 and never 360. */
 export const wholeBearing = (degrees: number): number => wrap360(Math.round(degrees));

@@ -11,7 +11,7 @@ import { Answers } from './Answers';
 import { NoMatch } from './NoMatch';
 import { TileGrid } from './TileGrid';
 
-export type SearchProps = { query: string; onAsk: (query: string) => void };
+type SearchProps = { query: string; onAsk: (query: string) => void };
 
 export function SearchResults({ query, onAsk }: SearchProps): ReactNode {
   const question = readQuestion(query, useNumbers().mark);

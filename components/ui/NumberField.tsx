@@ -5,7 +5,7 @@ import type { Amount } from '@/lib/numbers/amount';
 import { Field, type FieldProps } from './Field';
 import { useNumberKeys } from './useNumberKeys';
 
-export type NumberFieldProps = Omit<FieldProps, 'value' | 'onChangeText' | 'ref' | 'onFocus' | 'onBlur'> & {
+type NumberFieldProps = Omit<FieldProps, 'value' | 'onChangeText' | 'ref' | 'onFocus' | 'onBlur'> & {
   value: string;
   onChangeText: (text: string) => void;
   /** What the amount reader made of `value`. */

@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 
-export type Option<Value> = { value: Value; label: string; icon?: IconName };
+type Option<Value> = { value: Value; label: string; icon?: IconName };
 
 /** The props of every control that picks one of a few options. `label` names the group for screen readers. */
 export type ChoiceProps<Value> = {

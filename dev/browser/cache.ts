@@ -1,4 +1,4 @@
-export type CacheFolder = {
+type CacheFolder = {
   read: (path: string) => Promise<Response | undefined>;
   write: (path: string, contents: BodyInit) => Promise<void>;
   delete: (path: string) => Promise<void>;

@@ -3,7 +3,7 @@ import type { Alarm, Alarms } from '@/lib/device/alarms';
 import { assertWorking } from './hardware';
 import type { PhoneState, PhoneStore } from './state';
 
-export type SimulatedAlarms = Alarms & {
+type SimulatedAlarms = Alarms & {
   scheduled: () => Alarm[];
   delivered: () => Alarm[];
   /** Taps a delivered notification, which brings the app to the front. */

@@ -1,6 +1,6 @@
 import type { ImageStore, Picture } from '@/lib/device/pictures';
 
-export type Bytes = Uint8Array<ArrayBuffer>;
+type Bytes = Uint8Array<ArrayBuffer>;
 export type Photo = { bytes: Bytes; width: number; height: number };
 
 /** Kept pictures, as a map of path to bytes, and the URIs through which any picture is shown. */

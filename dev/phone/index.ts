@@ -18,7 +18,7 @@ import { createPhoneStore } from './state';
 import { withFullSwitch } from './storage';
 import { createRecordingTorch } from './torch';
 
-export type SimulatedPhone = { device: Device; controls: PhoneControls };
+type SimulatedPhone = { device: Device; controls: PhoneControls };
 
 /** A 460 ppi screen at 3×, which is what most phones 390 points wide have. */
 const USUAL_POINTS_PER_INCH = 460 / 3;

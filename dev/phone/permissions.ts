@@ -4,7 +4,7 @@ import type { Permissions, PermissionState } from '@/lib/device/system';
 import type { PhoneSetup } from './setup';
 import type { PhoneStore } from './state';
 
-export type SimulatedPermissions = Permissions & {
+type SimulatedPermissions = Permissions & {
   set: (name: Permission, state: PermissionState) => void;
   requests: () => Permission[];
 };

@@ -19,7 +19,7 @@ export type Samples = {
 
 export type SensorName = keyof Samples;
 
-export type Sensor<Sample> = Stream<Sample> & { emit: (sample: Sample) => void };
+type Sensor<Sample> = Stream<Sample> & { emit: (sample: Sample) => void };
 
 /** Silent until something is emitted, and in use while anyone listens. */
 export function createSensor<Sample>(store: PhoneStore, name: SensorName): Sensor<Sample> {

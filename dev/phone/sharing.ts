@@ -8,7 +8,7 @@ export type Shared =
   | { kind: 'text'; text: string; title: string }
   | { kind: 'picture'; uri: string };
 
-export type RecordingSharing = Sharing & { log: () => Shared[] };
+type RecordingSharing = Sharing & { log: () => Shared[] };
 
 /** Notes what leaves the app, and passes it on to `outlet` where there is one. */
 export function createRecordingSharing(store: PhoneStore, outlet?: Sharing): RecordingSharing {

@@ -6,7 +6,7 @@ import type { PhoneStore } from './state';
 /** `at` is when it started, from `performance.now()`. */
 export type PlayedSound = { kind: 'cue' | 'loop'; at: number; seconds: number };
 
-export type RecordingSpeaker = Speaker & { played: () => PlayedSound[]; looping: () => PlayedSound[] };
+type RecordingSpeaker = Speaker & { played: () => PlayedSound[]; looping: () => PlayedSound[] };
 
 /** Notes what is played, and passes it on to `output` where there is one. */
 export function createRecordingSpeaker(store: PhoneStore, output?: Speaker): RecordingSpeaker {

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/lib/device/storage';
 
-export type FillableStore = KeyValueStore & { setFull: (isFull: boolean) => void };
+type FillableStore = KeyValueStore & { setFull: (isFull: boolean) => void };
 
 /** Adds a switch that makes every `setItem` reject. */
 export function withFullSwitch(store: KeyValueStore): FillableStore {

@@ -10,8 +10,7 @@ const JOLT_G = 0.04;
 const DRIFT_DEG = 0.2;
 const GRAVITY_TOLERANCE_G = 0.15;
 
-export type Steadiness =
-  { kind: 'waiting'; progress: number } | { kind: 'steady'; up: Vector } | { kind: 'moving' };
+type Steadiness = { kind: 'waiting'; progress: number } | { kind: 'steady'; up: Vector } | { kind: 'moving' };
 
 /** Takes accelerometer samples until it has the mean of one still second, or gives up. */
 export function watchForSteady(): (sample: MotionSample) => Steadiness {

@@ -10,7 +10,7 @@ export const LEVEL_WITHIN_DEG = 0.5;
 
 const EDGES = ['bottom', 'left', 'top', 'right'] as const;
 
-export type Edge = (typeof EDGES)[number];
+type Edge = (typeof EDGES)[number];
 
 /** The side of the phone that is lowest. */
 export type Face = Edge | 'back' | 'screen';

@@ -5,7 +5,7 @@ import type { NotebookEntry } from '@/lib/records/entry';
 import { unitBySymbol } from '@/lib/units';
 
 /** A tool that can carry on from an entry, and the route parameters that tell it how. */
-export type Handoff = { label: string; toolId: ToolId; params: Record<string, string> };
+type Handoff = { label: string; toolId: ToolId; params: Record<string, string> };
 
 export function handoffsOf(
   { id, toolId, value, unit, lat, imageUri }: NotebookEntry,

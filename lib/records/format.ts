@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 /** Raise this when an older release could misread what is written, and migrate the old format in `decode`. */
-export const FORMAT = 1;
+const FORMAT = 1;
 
 const Envelope = v.object({ format: v.pipe(v.number(), v.minValue(1)), data: v.optional(v.unknown()) });
 
@@ -12,7 +12,7 @@ export type Checker<Value> = {
 };
 
 /** `aside` is the text that must be kept before the key is written again. */
-export type Decoded<Value> = { value: Value; fault: 'damaged' | 'newer' | null; aside: string | null };
+type Decoded<Value> = { value: Value; fault: 'damaged' | 'newer' | null; aside: string | null };
 
 export const encode = (data: unknown): string => JSON.stringify({ format: FORMAT, data });
 

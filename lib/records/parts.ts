@@ -31,7 +31,7 @@ type Part = {
 };
 
 /** Which entry is stored under which key. Changes are in memory until `flush`. */
-export type NotebookParts = {
+type NotebookParts = {
   faults: Fault[];
   /** Every entry in storage was found: none is unreadable or kept aside. */
   isWhole: boolean;

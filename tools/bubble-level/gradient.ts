@@ -11,7 +11,7 @@ const DECIMALS = { '°': 1, '%': 1, 'mm/m': 0, 'in/ft': 2 } as const;
 
 export const GRADIENT_UNITS = ['°', '%', 'mm/m', 'in/ft'] as const;
 
-export type GradientUnit = (typeof GRADIENT_UNITS)[number];
+type GradientUnit = (typeof GRADIENT_UNITS)[number];
 
 /** Past this the level measures from its next edge. */
 const STEEPEST_TARGET_DEG = 45;

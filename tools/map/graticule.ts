@@ -15,7 +15,7 @@ const CLOSEST_PARALLELS = 28;
 const LONGEST_BAR = 120;
 
 /** `at` is in pixels across or down. */
-export type GridLine = { at: number; label: string };
+type GridLine = { at: number; label: string };
 
 /** The largest of 1, 2, 5, 10, 20… or 0.5, 0.2… that is no more than `limit`. */
 function roundBelow(limit: number): number {

@@ -7,7 +7,7 @@ const NUDGE_DEG = 0.1;
 
 export const ARM_NAMES = ['a', 'b'] as const;
 
-export type ArmName = (typeof ARM_NAMES)[number];
+type ArmName = (typeof ARM_NAMES)[number];
 
 /** The arms are in degrees clockwise from the top. The vertex, `x` and `y`, runs from −1 to 1 across its room. */
 export type Figure = Record<ArmName, number> & Point;

@@ -7,7 +7,7 @@ export const END_ROOM = 22;
 
 export const MARKER_NAMES = ['a', 'b'] as const;
 
-export type MarkerName = (typeof MARKER_NAMES)[number];
+type MarkerName = (typeof MARKER_NAMES)[number];
 
 /** In millimetres from zero. */
 export type Markers = Record<MarkerName, number>;

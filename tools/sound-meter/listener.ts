@@ -10,7 +10,7 @@ const SILENT_RUN = 128;
 const FULL_SCALE = 0.99;
 const CLIPPED_SAMPLES = 3;
 
-export type Heard =
+type Heard =
   { kind: 'settling' | 'silence' } | { kind: 'sound'; energy: number; seconds: number; isClipped: boolean };
 
 /** Also true of the block in which the microphone was cut off, which would read too low. */

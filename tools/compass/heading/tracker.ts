@@ -19,7 +19,7 @@ export type MagneticReading = {
   isDisturbed: boolean;
 };
 
-export type HeadingTracker = {
+type HeadingTracker = {
   /** Says whether the reading may have changed. */
   take: (sensor: MotionSensor, sample: MotionSample) => boolean;
   read: () => MagneticReading | null;
