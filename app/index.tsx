@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyGesture } from '@/components/home/EmptyGesture';
 import { HomeBar } from '@/components/home/HomeBar';
 import { Rehearsal } from '@/components/home/Rehearsal';
 import { SearchResults } from '@/components/home/SearchResults';
@@ -28,12 +27,9 @@ export default function HomeRoute(): ReactNode {
         />
         {query.trim() === '' ? <Shelves /> : <SearchResults query={query} onAsk={setQuery} />}
       </PageBody>
-      {/* It brings the shell of every tool, the number field, and the units that search needs. */}
-      <Rehearsal afterMs={200}>
+      {/* The converter brings the shell of every tool, the number field, and the units that search needs. */}
+      <Rehearsal>
         <ToolScreen tool={toolById('converter')} />
-      </Rehearsal>
-      <Rehearsal afterMs={1400}>
-        <EmptyGesture />
       </Rehearsal>
     </Page>
   );

@@ -2,6 +2,8 @@ import { startTransition, Suspense, use, useCallback, useEffect, useState, type 
 
 import { useWhileActive } from '@/hooks/useWhileActive';
 
+/** The screen has been drawn by then, and no thumb has reached it. */
+const LULL_MS = 250;
 const NEVER = new Promise<null>(() => {});
 
 const Suspend = (): ReactNode => use(NEVER);
@@ -15,12 +17,12 @@ function Finish({ onFinish }: { onFinish: () => void }): ReactNode {
  * Renders its children once, at low priority, and suspends so that nothing is mounted and no effect runs.
  * That loads their code and compiles their styles, which is a third of the time that a first visit takes.
  */
-export function Rehearsal({ afterMs, children }: { afterMs: number; children: ReactNode }): ReactNode {
+export function Rehearsal({ children }: { children: ReactNode }): ReactNode {
   const [stage, setStage] = useState<'waiting' | 'due' | 'over'>('waiting');
   const wait = useCallback(() => {
-    const timeout = setTimeout(() => startTransition(() => setStage('due')), afterMs);
+    const timeout = setTimeout(() => startTransition(() => setStage('due')), LULL_MS);
     return () => clearTimeout(timeout);
-  }, [afterMs]);
+  }, []);
   useWhileActive(stage === 'waiting' ? wait : null);
   return (
     stage === 'due' && (
