@@ -1,4 +1,5 @@
 import { toRadians, wrap180 } from '@/lib/angles';
+import { clamp } from '@/lib/clamp';
 import { add, cross, scale, type Vector } from '@/lib/vector';
 
 import type { Pose } from '../phone/world';
@@ -40,7 +41,7 @@ export function easeTowards(pose: Pose, target: Pose): Pose {
   if (ANGLES.every((angle) => Math.abs(toGo(angle)) < ARRIVED_DEGREES)) return target;
   const next = { ...pose };
   for (const angle of ANGLES) {
-    next[angle] += Math.max(-MOST_DEGREES_A_STEP, Math.min(MOST_DEGREES_A_STEP, toGo(angle) * EASING));
+    next[angle] += clamp(toGo(angle) * EASING, -MOST_DEGREES_A_STEP, MOST_DEGREES_A_STEP);
   }
   return next;
 }

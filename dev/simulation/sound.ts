@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 import { openComputerMedia } from '../browser/media';
 import { audioContext } from '../browser/speaker';
 import { every, noise, type Source } from './source';
@@ -20,8 +22,7 @@ export const simulatedSound: Source = ({ store, emit }) => {
   return every(BLOCK_MS, () => {
     const gain = 10 ** ((store.getState().world.soundDb + noise(0.8) - FULL_SCALE_DB) / 20);
     const samples = new Float32Array(hum.length);
-    for (let index = 0; index < hum.length; index++)
-      samples[index] = Math.max(-1, Math.min(1, hum[index] * gain));
+    for (let index = 0; index < hum.length; index++) samples[index] = clamp(hum[index] * gain, -1, 1);
     emit('microphone', { samples, sampleRate: SAMPLE_RATE });
   });
 };

@@ -1,4 +1,5 @@
 import { toRadians, wrap180 } from '@/lib/angles';
+import { clamp } from '@/lib/clamp';
 
 import { every, noise, type Source } from './source';
 
@@ -25,7 +26,7 @@ export const travel: Source = ({ store, emit, setWorld }) =>
     if (locationService === 'off') return;
     const { heading, speedMps } = world;
     const degrees = speedMps / METRES_A_DEGREE;
-    const lat = Math.max(-90, Math.min(90, world.lat + degrees * Math.cos(toRadians(heading))));
+    const lat = clamp(world.lat + degrees * Math.cos(toRadians(heading)), -90, 90);
     const lon = wrap180(world.lon + (degrees * Math.sin(toRadians(heading))) / Math.cos(toRadians(lat)));
     if (speedMps > 0) setWorld({ lat, lon });
     if (locationService === 'approximate') {

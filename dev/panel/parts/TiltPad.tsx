@@ -1,12 +1,14 @@
 import type { PointerEvent, ReactNode } from 'react';
 
+import { clamp } from '@/lib/clamp';
+
 import { usePhone, usePhoneState } from '../usePhone';
 
 export const MOST_TILT = 45;
 
 // The tilt grows with the square of the distance from the centre, to leave room for fractions of a degree.
 function toDegrees(share: number): number {
-  const offset = Math.max(-1, Math.min(1, share * 2 - 1));
+  const offset = clamp(share * 2 - 1, -1, 1);
   return Math.round(offset * Math.abs(offset) * MOST_TILT * 10) / 10;
 }
 
