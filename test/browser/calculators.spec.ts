@@ -1,9 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const save = (page) => page.getByRole('button', { name: /^Save\b/ }).click();
 
 async function fill(page, values) {

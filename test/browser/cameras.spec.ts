@@ -1,8 +1,7 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 const PLATE = ['Boiler model Combi 30', 'Serial number 44718256', 'Service every year'];
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const picture = (page, name) => page.getByRole('img', { name }).first();
 const widthOf = async (locator) => (await locator.boundingBox()).width;
 const toast = (page) => page.getByTestId('toast');

@@ -1,8 +1,7 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 const ROUTE = '/tools/flashlight';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const mode = (page, name) => page.getByRole('radio', { name });
 const levelsOf = async (phone) => (await phone.torchLog()).map(({ level }) => level);
 

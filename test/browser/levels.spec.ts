@@ -1,11 +1,10 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 const sin = (degrees) => Math.sin((degrees * Math.PI) / 180);
 const flat = (x, y) => ({
   accelerometer: { x: sin(x), y: sin(y), z: Math.sqrt(1 - sin(x) ** 2 - sin(y) ** 2) },
 });
 const turned = (degrees) => ({ accelerometer: { x: sin(degrees), y: sin(90 - degrees), z: 0 } });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function isGreen(locator) {
   const colour = await locator.evaluate((element) => getComputedStyle(element).color);

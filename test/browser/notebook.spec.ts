@@ -1,6 +1,5 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const rows = (page) => page.getByTestId('entry').filter({ visible: true });
 

@@ -1,7 +1,6 @@
 import { drag, middleOf } from './drag';
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const aim = (page, arm, vertex, right, up) =>
   drag(page.getByTestId(`arm-${arm}`), () => ({ x: vertex.x + right, y: vertex.y - up }));

@@ -1,9 +1,8 @@
 import { drag, middleOf } from './drag';
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 /** Five points to a millimetre. */
 const ROUND_SCREEN = { ppi: 127 };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const marker = (page, letter) => page.getByRole('slider', { name: `Marker ${letter}` });
 const slide = (page, letter, points) => drag(marker(page, letter), ({ y }) => ({ y: y + points }));
 

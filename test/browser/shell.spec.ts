@@ -1,7 +1,6 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 const FLAT = { accelerometer: { x: 0, y: 0, z: 1 } };
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('Acceptance 2: favourites', async ({ page, phone }) => {
   const favourites = page.getByTestId('favourites').getByRole('button');
