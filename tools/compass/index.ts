@@ -5,7 +5,7 @@ export { Compass as Body } from './Compass';
 
 export const guide: Guide = {
   steps: [
-    'Point the top edge of the phone. It need not be level. Held upright, it reads where the rear camera points.',
+    'Point the top edge of the phone. It need not be level. Held upright or aimed up at a hilltop, it reads where the rear camera points.',
     'Tap Lock bearing to keep a direction. The dial then says how far to turn.',
     'To match a map, tap North and choose true north.',
     'If the field reads as disturbed even in the open, calibrate with a figure 8. In South America, where it is naturally weak, also tap North and use your location.',

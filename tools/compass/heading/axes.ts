@@ -4,6 +4,10 @@ import { add, cross, dot, magnitude, scale, type Vector } from '@/lib/vector';
 
 /** The top edge points until it is this steep, and the rear camera has taken over by the second figure. */
 const HANDOVER_DEG = { from: 60, to: 70 };
+/** Aimed upwards, the phone may lean this much further to one side, which is half way to landscape. */
+const EXTRA_LEAN_DEG = 20;
+/** A camera aimed higher than this has no bearing to give: the phone is lying on its screen. */
+const HIGHEST_AIM_DEG = 85;
 
 /** The world's directions as unit vectors in the phone's frame. North is magnetic. */
 export type Axes = { east: Vector; north: Vector; up: Vector };
@@ -46,10 +50,19 @@ export function afterTurn(axes: Axes, turn: Vector): Axes {
   return { east: cross(north, up), north, up };
 }
 
+const elevationOf = (upwardPart: number): number => toDegrees(Math.asin(clamp(upwardPart, -1, 1)));
+
+/** Tipped back past upright, the top edge points behind the user, so only a lean to one side makes it less steep. */
+function steepnessOf(up: Vector): number {
+  const aim = elevationOf(-up.z);
+  const isTippedBack = up.y > 0 && aim > 0 && aim < HIGHEST_AIM_DEG;
+  if (!isTippedBack) return Math.abs(elevationOf(up.y));
+  return toDegrees(Math.atan2(up.y, Math.abs(up.x))) + Math.min(aim, EXTRA_LEAN_DEG);
+}
+
 /** From 0, where the top edge points, to 1, where the rear camera does. */
 function cameraShare({ up }: Axes): number {
-  const elevation = toDegrees(Math.asin(Math.min(1, Math.abs(up.y))));
-  const share = clamp((elevation - HANDOVER_DEG.from) / (HANDOVER_DEG.to - HANDOVER_DEG.from), 0, 1);
+  const share = clamp((steepnessOf(up) - HANDOVER_DEG.from) / (HANDOVER_DEG.to - HANDOVER_DEG.from), 0, 1);
   return share * share * (3 - 2 * share);
 }
 

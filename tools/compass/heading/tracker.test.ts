@@ -43,6 +43,9 @@ test.each([
   [{ heading: 47, pitch: 72 }, 'camera'],
   [{ heading: 47, pitch: 90 }, 'camera'],
   [{ heading: 47, pitch: 115 }, 'camera'],
+  [{ heading: 47, pitch: 135 }, 'camera'],
+  [{ heading: 47, pitch: 170 }, 'camera'],
+  [{ heading: 47, pitch: 2, roll: 180 }, 'top'],
 ])('reads %j whatever the tilt', (pose, pointer) => {
   for (const sensors of [ALL, NO_GYROSCOPE]) {
     const reading = read(record(() => pose, { sensors, to: 2 }));
@@ -55,6 +58,18 @@ test('hands over from the top edge to the camera without a jump', () => {
   const jumps = readings.slice(1).map((reading, index) => miss(reading, readings[index].heading));
   expect(miss(readings.at(-1), readings[0].heading)).toBeCloseTo(30);
   expect(Math.max(...jumps)).toBeLessThan(2.5);
+});
+
+test.each([-35, 0, 35])('the camera keeps its bearing up a mast, leaning %i° to one side', (turn) => {
+  for (const aboveHorizon of steps(16, 84, 2)) {
+    const reading = read(record(() => ({ heading: 47, stand: 90 + aboveHorizon, turn }), { to: 0 }));
+    expect(reading).toMatchObject({ heading: expect.closeTo(47), pointer: 'camera' });
+  }
+});
+
+test.each([60, 90, 150])('on its side and stood at %i°, the level top edge points', (stand) => {
+  const reading = read(record(() => ({ heading: 137, stand, turn: 90 }), { to: 0 }));
+  expect(reading).toMatchObject({ heading: expect.closeTo(47), pointer: 'top' });
 });
 
 describe.each([10, 50, 100])('at %i Hz with a gyroscope bias of 0.1 rad/s', (hz) => {
