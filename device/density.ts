@@ -4,6 +4,7 @@ import type { ScreenDensity } from '@/lib/device/system';
 import { pocketHardware } from '@/modules/pocket-hardware';
 
 import { isIos } from './platform';
+import { quarterTurns } from './rotation';
 
 type Screen = { pixelsPerInch: number; pixelsPerPoint: number };
 
@@ -24,11 +25,19 @@ const isPlausible = (pointsPerInch: number): boolean => pointsPerInch > 90 && po
 
 const pointsPerInchOf = (screen: Screen): number => screen.pixelsPerInch / screen.pixelsPerPoint;
 
+/** Down the app's screen, which is the way that the ruler runs. */
+function measure(nominal: Screen): number | null {
+  if (!pocketHardware) return null;
+  const { pixelsPerPoint, pixelsPerInch, pixelsPerInchAcross } = pocketHardware.screen();
+  const alongRuler = quarterTurns() % 2 === 0 ? pixelsPerInch : pixelsPerInchAcross;
+  return pointsPerInchOf({ pixelsPerPoint, pixelsPerInch: alongRuler ?? nominal.pixelsPerInch });
+}
+
 export function screenDensity(): ScreenDensity {
   const nominal = isIos
     ? (APPLE_SCREENS.find(({ models }) => models.test(modelId)) ?? USUAL_IPHONE)
     : NOMINAL_ANDROID;
-  const measured = pocketHardware && pointsPerInchOf({ ...nominal, ...pocketHardware.screen() });
+  const measured = measure(nominal);
   return measured && isPlausible(measured)
     ? { pointsPerInch: measured, isExact: true }
     : { pointsPerInch: pointsPerInchOf(nominal), isExact: false };

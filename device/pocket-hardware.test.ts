@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { onIos } from '@/test/native';
+import { native, onIos } from '@/test/native';
 import { cachedPicture } from '@/test/native/files';
 import { pocketHardware } from '@/test/native/pocket-hardware';
 
 import { phone } from '.';
 
+jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 test('the fake has exactly the functions that the native source defines', () => {
@@ -60,5 +61,35 @@ if (onIos) {
   test.each([0, 160, 1200])('a reported %d ppi at density 440 is not believed', (pixelsPerInch) => {
     pocketHardware.screen.mockReturnValueOnce({ pixelsPerInch, pixelsPerPoint: 2.75 });
     expect(phone.screenDensity()).toEqual({ pointsPerInch: 160, isExact: false });
+  });
+
+  // Android's sensor axes stay with the natural orientation. At ROTATION_90 its right edge is the app's top.
+  describe.each([
+    [1, { x: 0.8, y: -0.1 }, 240],
+    [2, { x: -0.1, y: -0.8 }, 250],
+    [3, { x: -0.8, y: 0.1 }, 240],
+    [0, { x: 0.1, y: 0.8 }, 250],
+  ])('a tablet whose display has made %i quarter turns', (rotation, raw, pixelsPerInch) => {
+    beforeEach(() => pocketHardware.displayRotation.mockReturnValue(rotation));
+
+    test.each(['accelerometer', 'gyroscope', 'magnetometer'])('has its %s turned to match', (sensor) => {
+      const onSample = jest.fn();
+      const stop = phone[sensor].listen(onSample);
+      jest.advanceTimersByTime(500);
+      for (const timestamp of [1, 1.02])
+        native[sensor].emit(`${sensor}DidUpdate`, { ...raw, z: 0.59, timestamp });
+      stop();
+      expect(onSample).toHaveBeenLastCalledWith({ x: 0.1, y: 0.8, z: 0.59, t: 1.02 });
+      expect(pocketHardware.displayRotation).toHaveBeenCalledTimes(1);
+    });
+
+    test('gives the ruler the density along its own length', () => {
+      pocketHardware.screen.mockReturnValueOnce({
+        pixelsPerInch: 250,
+        pixelsPerInchAcross: 240,
+        pixelsPerPoint: 2,
+      });
+      expect(phone.screenDensity()).toEqual({ pointsPerInch: pixelsPerInch / 2, isExact: true });
+    });
   });
 }

@@ -15,6 +15,7 @@ import type { Stream } from '@/lib/device/stream';
 import { scale, type Vector } from '@/lib/vector';
 
 import { isIos } from './platform';
+import { inAppFrame } from './rotation';
 import { createStream, shareStream } from './streams';
 
 // Android drops any event that is not strictly later than the interval, so asking for 20 would halve a 50 Hz sensor.
@@ -42,12 +43,8 @@ function streamFrom<Raw, Sample extends { t: number }>(
   });
 }
 
-const readAxes = ({ x, y, z, timestamp }: Vector & { timestamp: number }): MotionSample => ({
-  x,
-  y,
-  z,
-  t: timestamp,
-});
+const readAxes = ({ x, y, z, timestamp }: Vector & { timestamp: number }): MotionSample =>
+  inAppFrame({ x, y, z, t: timestamp });
 
 /** iOS sends degrees a second, with x as gamma and z as alpha. */
 const readRotationRate = ({ rotationRate: rate }: DeviceMotionMeasurement): MotionSample | null =>
@@ -55,10 +52,9 @@ const readRotationRate = ({ rotationRate: rate }: DeviceMotionMeasurement): Moti
 
 export const sensors: Sensors = {
   // iOS reports the pull of gravity, and Android the push against it.
-  accelerometer: streamFrom(Accelerometer, MOTION_INTERVAL_MS, (raw) => ({
-    ...scale(raw, isIos ? -1 : 1),
-    t: raw.timestamp,
-  })),
+  accelerometer: streamFrom(Accelerometer, MOTION_INTERVAL_MS, (raw) =>
+    readAxes(isIos ? { ...raw, ...scale(raw, -1) } : raw),
+  ),
   // On iOS only DeviceMotion has the gyroscope's bias taken out.
   gyroscope: isIos
     ? streamFrom(DeviceMotion, MOTION_INTERVAL_MS, readRotationRate)

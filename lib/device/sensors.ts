@@ -5,7 +5,7 @@ import type { Stream } from './stream';
 /** `t` is in seconds from an arbitrary origin, so only differences mean anything. */
 type Timed = { t: number };
 
-/** In the phone's frame: x right, y to the top, z out of the screen. */
+/** In the app's frame: x to its right, y to its top, z out of the screen. */
 export type MotionSample = Vector & Timed;
 export type PressureSample = { hPa: number } & Timed;
 export type LightSample = { lux: number } & Timed;
