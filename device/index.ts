@@ -11,6 +11,7 @@ import { findHardware } from './hardware';
 import { images } from './images';
 import { readPhoneInfo } from './info';
 import { keepAwake } from './keep-awake';
+import { lettering } from './lettering';
 import { location } from './location';
 import { microphone } from './microphone';
 import { permissions } from './permissions';
@@ -31,6 +32,7 @@ export const phone: Device = {
   keepAwake,
   vibrate,
   screenDensity,
+  lettering,
   newId: randomUUID,
   storage,
   images,

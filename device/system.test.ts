@@ -1,4 +1,4 @@
-import { Share } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 
 import { native, onIos, setAppState } from '@/test/native';
 
@@ -31,6 +31,16 @@ test('a system dialog on iOS does not count as leaving', () => {
   setAppState('active');
   stop();
   expect(onChange.mock.calls).toEqual([[false], [true]]);
+});
+
+test('follows a change of text size', () => {
+  const setSize = (fontScale) => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+  const seen = [];
+  const stop = phone.lettering.watch(() => seen.push(phone.lettering.fontScale()));
+  setSize(1.3);
+  stop();
+  setSize(1);
+  expect(seen).toEqual([1.3]);
 });
 
 test('the screen stays awake for a caller that has not stopped', async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +7,7 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Segments } from '@/components/ui/Segments';
 import { SectionLabel } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
+import { useWidthForText } from '@/hooks/useFontScale';
 import { LENGTH_UNITS } from '@/lib/calculators/systems';
 import type { Input } from '@/lib/calculators/work';
 
@@ -17,8 +18,8 @@ type Props = { calculation: Calculation };
 
 function Fields({ inputs, calculation }: Props & { inputs: Input[] }): ReactNode {
   const { tw } = useLook();
-  const { width, fontScale } = useWindowDimensions();
-  const cell = tw('grow', width / fontScale < 300 ? 'w-full' : 'w-2/5');
+  const width = useWidthForText();
+  const cell = tw('grow', width < 300 ? 'w-full' : 'w-2/5');
   return (
     <View style={tw('flex-row flex-wrap gap-3')}>
       {inputs.map(({ key, field, label, symbol, text, amount }) => (

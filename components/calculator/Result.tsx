@@ -7,6 +7,7 @@ import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
+import { useFontScale } from '@/hooks/useFontScale';
 import { DIAGRAM_SIZE, type Mode } from '@/lib/calculators/calculator';
 import type { Outcome } from '@/lib/calculators/work';
 
@@ -27,7 +28,8 @@ const keptTogether = (working: string): string => working.replace(/(\d(?= \w)|=|
 /** The answer beside its diagram. It sits above the fields, where the keyboard cannot hide it. */
 export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): ReactNode {
   const { tw } = useLook();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const solution = outcome.kind ? null : outcome;
   const answer = solution?.answer.text ?? null;
   const lines = linesOf(answer ?? '–');

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/Text';
 import type { Tool } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
+import { useWidthForText } from '@/hooks/useFontScale';
 
 import { Tile } from './Tile';
 
-/** Tiles to a row. Large text makes a screen narrower in effect. */
+/** Tiles to a row. */
 export function useColumns(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return 1 + [250, 768, 1024].filter((from) => width / fontScale >= from).length;
+  const width = useWidthForText();
+  return 1 + [250, 768, 1024].filter((from) => width >= from).length;
 }
 
 export function TileGrid({ title, tools }: { title: string; tools: readonly Tool[] }): ReactNode {

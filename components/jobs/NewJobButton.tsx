@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { useDevice } from '@/context/device';
 import { useRecords } from '@/context/records';
+import { useWidthForText } from '@/hooks/useFontScale';
 import { withCurrent } from '@/lib/records/jobs';
 
 import { JobNameSheet } from './JobNameSheet';
@@ -15,7 +15,7 @@ const WIDTH_FOR_WORDS = 350;
 export function NewJobButton(): ReactNode {
   const { newId } = useDevice();
   const { jobs } = useRecords();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useWidthForText();
   const [isNaming, setIsNaming] = useState(false);
 
   function create(name: string): void {
@@ -27,7 +27,7 @@ export function NewJobButton(): ReactNode {
   const button = { label: 'New job', fill: 'soft', onPress: () => setIsNaming(true) } as const;
   return (
     <>
-      {width / fontScale < WIDTH_FOR_WORDS ? (
+      {width < WIDTH_FOR_WORDS ? (
         <IconButton icon="folder-outline" {...button} />
       ) : (
         <Button icon="add" size="small" {...button} />

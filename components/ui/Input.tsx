@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 import { TEXT_KINDS, type TextKind } from '@/constants/typography';
+import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
 
 export type InputProps = TextInputProps & { label: string; kind?: TextKind; ref?: Ref<TextInput> };
@@ -12,9 +13,10 @@ const NO_OUTLINE = { outlineWidth: 0, outlineStyle: 'solid' } as const;
 /** Bare typing in the app's typeface. */
 export function Input({ label, kind = 'body', style, ...rest }: InputProps): ReactNode {
   const { tw, colours, scheme } = useLook();
+  const { TextInput: PhoneInput } = useDevice().lettering;
   const { size, weight, maxScale } = TEXT_KINDS[kind];
   return (
-    <TextInput
+    <PhoneInput
       aria-label={label}
       maxFontSizeMultiplier={maxScale}
       keyboardAppearance={scheme}

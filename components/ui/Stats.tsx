@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLook } from '@/context/look';
+import { useWidthForText } from '@/hooks/useFontScale';
 import type { Detail } from '@/lib/records/entry';
 
 import { Text } from './Text';
@@ -10,9 +11,9 @@ type Props = { stats: readonly Detail[]; onGradient?: boolean };
 
 function Stat({ label, value, onGradient }: Detail & Pick<Props, 'onGradient'>): ReactNode {
   const { tw } = useLook();
-  const { width, fontScale } = useWindowDimensions();
+  const width = useWidthForText();
   // Large text leaves room for only two in a row.
-  const share = width / fontScale < 280 ? 'w-2/5 grow' : 'flex-1';
+  const share = width < 280 ? 'w-2/5 grow' : 'flex-1';
   const tone = onGradient ? 'white' : undefined;
   const fill = onGradient ? 'border-white/15 bg-black/20' : 'border-outline bg-card';
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 
 import type { ColourRole } from '@/constants/colours/palette';
 import { TEXT_KINDS, type TextKind } from '@/constants/typography';
+import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
 
 export type TextProps = NativeTextProps & {
@@ -27,6 +28,7 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const { tw } = useLook();
+  const { Text: PhoneText } = useDevice().lettering;
   const { size, line, weight, tone: usualTone, maxScale } = TEXT_KINDS[kind];
   const own = tw(
     `font-${weight} text-[${size}px] leading-[${line}px] text-${tone ?? usualTone}`,
@@ -35,7 +37,7 @@ export function Text({
     tabular && 'tabular-nums',
   );
   return (
-    <NativeText maxFontSizeMultiplier={maxScale} style={[own, inline && INHERITED_LINE, style]} {...rest} />
+    <PhoneText maxFontSizeMultiplier={maxScale} style={[own, inline && INHERITED_LINE, style]} {...rest} />
   );
 }
 

@@ -10,7 +10,7 @@ export const recallPhone = (): Partial<PhoneState> => JSON.parse(sessionStorage.
 /** A scripted phone remembers only its notifications, so that its setup decides the rest. */
 export function rememberPhone(phone: PhoneControls, { scripted }: PhoneSetup): void {
   const notifications = phone.notifications();
-  const { alarms, world, missing, permissions, locationService } = phone.store.getState();
-  const chosen = scripted ? {} : { world, missing, permissions, locationService };
+  const { alarms, world, missing, fontScale, permissions, locationService } = phone.store.getState();
+  const chosen = scripted ? {} : { world, missing, fontScale, permissions, locationService };
   sessionStorage.setItem(KEY, JSON.stringify({ alarms, notifications, ...chosen }));
 }

@@ -8,6 +8,7 @@ import { PoseCard } from './cards/PoseCard';
 import { ReplayCard } from './cards/ReplayCard';
 import { SurroundingsCard } from './cards/SurroundingsCard';
 import { SystemCard } from './cards/SystemCard';
+import { TextSizeCard } from './cards/TextSizeCard';
 import { Status } from './Status';
 import { PhoneContext } from './usePhone';
 
@@ -32,6 +33,7 @@ export function Panel({ phone, onRestart, onClose }: Props): ReactNode {
             <SurroundingsCard />
             <ReplayCard />
             <PlaceCard />
+            <TextSizeCard onRestart={onRestart} />
             <SystemCard />
             <PermissionsCard />
             <HardwareCard onRestart={onRestart} />

@@ -8,6 +8,7 @@ import { createForeground } from './foreground';
 import { ALL_HARDWARE, assertWorking, hold, isFitted } from './hardware';
 import { createBareHost, type Host } from './host';
 import { createImageStore } from './images';
+import { createLettering } from './lettering';
 import { createLocationReceiver } from './location';
 import { createPermissions } from './permissions';
 import { createSensor, type Samples, type SensorName } from './sensors';
@@ -58,6 +59,7 @@ export function createSimulatedPhone(setup: PhoneSetup = {}, borrowed: Partial<H
       pointsPerInch: setup.ppi ? setup.ppi / host.pixelRatio : USUAL_POINTS_PER_INCH,
       isExact: setup.ppi !== undefined,
     }),
+    lettering: createLettering(store.getState().fontScale),
     newId: () => crypto.randomUUID(),
     storage,
     images,

@@ -11,6 +11,8 @@ export type PhoneSetup = {
   unasked?: Permission[];
   /** Physical pixels per inch. */
   ppi?: number;
+  /** The text size setting: 2 is 200%. */
+  fontScale?: number;
   /** 1 is on/off. */
   torchLevels?: number;
   /** The torch works only while its `Host` is mounted, as it does through a camera view. */

@@ -20,6 +20,8 @@ export type PhoneState = {
   world: World;
   missing: Hardware[];
   faulty: Fallible[];
+  /** Read at launch. */
+  fontScale: number;
   /** One item for each holder, so a name can repeat. */
   held: Holdable[];
   permissions: Record<Permission, PermissionState>;
@@ -53,6 +55,7 @@ export function createPhoneStore(setup: PhoneSetup, remembered?: Partial<PhoneSt
     world: STARTING_WORLD,
     missing: setup.missing ?? [],
     faulty: [],
+    fontScale: setup.fontScale ?? 1,
     held: [],
     permissions: Object.fromEntries(permissions),
     settingsOpened: 0,

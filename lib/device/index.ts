@@ -2,6 +2,7 @@ import type { Hardware } from '@/constants/hardware';
 
 import type { Alarms } from './alarms';
 import type { CameraFeed } from './camera';
+import type { Lettering } from './lettering';
 import type { LocationReceiver } from './location';
 import type { Microphone } from './microphone';
 import type { ImageStore, PicturePicker, TextRecogniser } from './pictures';
@@ -22,6 +23,7 @@ export type Device = Sensors & {
   keepAwake: KeepAwake;
   vibrate: (haptic: Haptic) => void;
   screenDensity: () => ScreenDensity;
+  lettering: Lettering;
   /** A random UUID. */
   newId: () => string;
   storage: KeyValueStore;

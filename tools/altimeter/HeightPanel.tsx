@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Readout } from '@/components/tool/Readout';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { HUES } from '@/constants/colours/accents';
 import { useLook } from '@/context/look';
 import { useSetting } from '@/context/records';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useNumbers } from '@/hooks/useNumbers';
 import { UNKNOWN } from '@/lib/geo/lengths';
 import type { Signal } from '@/lib/geo/signal';
@@ -29,7 +30,7 @@ type Props = { air: Watchable<Air | null>; signal: Watchable<Signal>; references
 
 export function HeightPanel({ air, signal, references }: Props): ReactNode {
   const { tw, hue } = useLook();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { mark } = useNumbers();
   const [system] = useSetting('unitSystem');
   const sensed = { ...references, air: useStore(air), signal: useStore(signal) };

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Toggle } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +8,7 @@ import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
+import { useFontScale } from '@/hooks/useFontScale';
 import { MAX_STROBE_HZ } from '@/lib/records/settings';
 import { countOf } from '@/lib/words';
 
@@ -44,7 +45,7 @@ export function Adjustments({ control }: { control: FlashlightControl }): ReactN
   const { tw } = useLook();
   const dims = useDevice().torch.isIntensitySupported();
   const { level, hz, text, repeats, message, start } = control;
-  const isTextLarge = useWindowDimensions().fontScale > 1.3;
+  const isTextLarge = useFontScale() > 1.3;
   const mode = control.mode.value;
   if (!dims && mode !== 'Strobe' && mode !== 'Morse') return null;
   const repeat = <Toggle label="Repeat" icon="repeat" isOn={repeats.value} onChange={repeats.onChange} />;

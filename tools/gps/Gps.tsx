@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 
 import { SignalNotice } from '@/components/location/SignalNotice';
@@ -7,6 +6,7 @@ import { PageBody } from '@/components/ui/Page';
 import { Stage } from '@/components/ui/Stage';
 import { useSetting } from '@/context/records';
 import { useChoices } from '@/hooks/useChoices';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useLocation } from '@/hooks/useLocation';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
@@ -27,7 +27,7 @@ export function Gps(): ReactNode {
   const [system] = useSetting('unitSystem');
   const [{ unit }, choose] = useChoices(CHOICES[system]);
   const { mark } = useNumbers();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const locator = useLocation();
   const { signal } = locator;
   useSaveButton(() => readingOf(signal.getState(), unit, system, mark));

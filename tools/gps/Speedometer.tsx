@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Segments } from '@/components/ui/Segments';
 import type { Size } from '@/components/ui/Stage';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useNumbers } from '@/hooks/useNumbers';
 import { UNKNOWN } from '@/lib/geo/lengths';
 import type { Signal } from '@/lib/geo/signal';
@@ -23,7 +24,7 @@ type Props = Size & { signal: Watchable<Signal>; unit: SpeedUnit; onUnit: (unit:
 export function Speedometer({ width, height, signal, unit, onUnit }: Props): ReactNode {
   const { tw } = useLook();
   const { mark } = useNumbers();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const speed = useStore(signal, (now) => speedOf(now, unit));
   const room = Math.min(width, height, 480) - 32;
   const hasScale = room >= SMALLEST_DIAL.withScale;

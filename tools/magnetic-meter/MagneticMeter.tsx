@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Gauge } from '@/components/meter/Gauge';
@@ -10,6 +10,7 @@ import { Button, IconButton, Toggle } from '@/components/ui/Button';
 import { PageBody } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import { readingOf, type Display } from '@/lib/meter/display';
@@ -22,7 +23,7 @@ function Axis({ axes, axis }: Pick<Field, 'axes'> & { axis: keyof Vector }): Rea
   const { tw } = useLook();
   const { mark } = useNumbers();
   // Left to wrap by itself, large text would jump between one line and two.
-  const gap = useWindowDimensions().fontScale > 1.1 ? '\n' : '  ';
+  const gap = useFontScale() > 1.1 ? '\n' : '  ';
   const text = useStore(axes, (field) => {
     const { label, value } = axisDetail(field, axis, mark);
     return label + gap + value;

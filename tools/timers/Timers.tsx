@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui/Text';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
+import { useFontScale } from '@/hooks/useFontScale';
 import { newTimer, restarted, withTimer } from '@/lib/timers/timer';
 
 import { AlarmNotice } from './AlarmNotice';
@@ -23,7 +24,7 @@ const PRESET_WIDTH = 52;
 
 export function Timers(): ReactNode {
   const { tw } = useLook();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { newId } = useDevice();
   const { timers } = useRecords();
   const all = useStore(timers);
