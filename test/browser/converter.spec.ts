@@ -1,6 +1,5 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const chip = (page, name) => page.getByRole('radio', { name, exact: true });
 const link = (params) => `/tools/converter?${new URLSearchParams(params)}`;
 

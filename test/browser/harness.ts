@@ -115,6 +115,6 @@ export const test = base.extend<{ phone: Phone; problems: string[] }>({
   ],
 });
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 export { expect };

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const statistics = (minimum: string, average: string, maximum: string) =>
   `Minimum${minimum}Average${average}Maximum${maximum}`;
 

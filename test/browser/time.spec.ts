@@ -1,8 +1,7 @@
-import { expect, test } from './harness';
+import { button, expect, test } from './harness';
 
 const NOON = new Date('2026-06-01T12:00:00+01:00').getTime();
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 /** The wall clock stands still between these, so no figure depends on the machine's speed. */
 const clockAt = (page, seconds) => page.clock.setFixedTime(NOON + seconds * 1000);
 
