@@ -13,6 +13,8 @@ import { useRecords } from '@/context/records';
 import { useTimerWatcher } from '@/context/timers';
 import { changeTimer, withExtraMinute } from '@/lib/timers/timer';
 
+import { singleTap } from './single-tap';
+
 /** Leaves the header, and with it Back, free. */
 const BELOW_HEADER = 70;
 
@@ -49,9 +51,9 @@ export function RingBanner({ ids }: { ids: string[] }): ReactNode {
               fill="outline"
               size="small"
               style={tw('flex-1')}
-              onPress={() => ids.forEach((id) => changeTimer(timers, id, withExtraMinute))}
+              onPress={singleTap(() => ids.forEach((id) => changeTimer(timers, id, withExtraMinute)))}
             />
-            <Button label="Stop" size="small" style={tw('flex-1')} onPress={stopRinging} />
+            <Button label="Stop" size="small" style={tw('flex-1')} onPress={singleTap(stopRinging)} />
           </View>
         </View>
       </View>

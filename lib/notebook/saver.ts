@@ -1,6 +1,5 @@
+import { DOUBLE_TAP_MS } from '@/lib/double-tap';
 import type { Notebook, SaveOutcome } from '@/lib/records/notebook';
-
-const DOUBLE_TAP_MS = 500;
 
 /** Adds to the notebook, but makes one entry of a double tap, or of trying again after "Could not save". */
 export function createSaver(notebook: Notebook): Notebook['add'] {

@@ -57,6 +57,26 @@ test('timers pause, lengthen, survive a restart and are deleted', async ({ page,
   await expect.poll(alarmSeconds).toEqual([300]);
 });
 
+test('a double tap acts once on timers, but +1 min counts every tap', async ({ page, phone }) => {
+  async function doubleTap(name, times) {
+    // Leaves the last double tap behind.
+    await page.clock.runFor(500);
+    await button(page, name).first().dblclick();
+    await expect(page.getByRole('timer')).toHaveText(times);
+  }
+  await phone.open('/tools/timers');
+  for (const key of '130') await button(page, key).tap();
+  await doubleTap('Start', ['01:30']);
+  await doubleTap('2 min', ['02:00', '01:30']);
+  await doubleTap('2 min', ['02:00', '02:00', '01:30']);
+  await doubleTap('+1 min', ['04:00', '02:00', '01:30']);
+  await doubleTap('Restart', ['02:00', '02:00', '01:30']);
+  await button(page, 'Undo').tap();
+  await doubleTap('Pause', ['04:00', '02:00', '01:30']);
+  await expect(button(page, 'Resume')).toBeVisible();
+  await doubleTap('Delete', ['02:00', '01:30']);
+});
+
 test('with notifications denied it says so, and rings once in another tool', async ({ page, phone }) => {
   await phone.open('/tools/timers', { denied: ['notifications'] });
   await button(page, '1 min').tap();

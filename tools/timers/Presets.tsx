@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { singleTap } from '@/components/timers/single-tap';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { formatDuration } from '@/lib/timers/digits';
 
@@ -17,7 +18,7 @@ export function Presets({ style, onStart }: Props): ReactNode {
       fill="soft"
       size="small"
       style={style}
-      onPress={() => onStart(minutes * 60)}
+      onPress={singleTap(() => onStart(minutes * 60))}
     />
   ));
 }

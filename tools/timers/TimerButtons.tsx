@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { repeatableTap, singleTap } from '@/components/timers/single-tap';
 import { Button, IconButton } from '@/components/ui/Button';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
@@ -28,16 +29,14 @@ export function TimerButtons({ timer }: { timer: Timer }): ReactNode {
   const { timers } = useRecords();
   const toaster = useToaster();
   const { change, ...main } = MAIN_ACTIONS[timer.state];
-  const does = (step: TimerChange): { accessibilityHint: string; onPress: () => void } => ({
-    accessibilityHint: timer.label,
-    onPress: () => changeTimer(timers, timer.id, step),
-  });
+  const apply = (step: TimerChange): void => changeTimer(timers, timer.id, step);
+  const hint = { accessibilityHint: timer.label };
 
   function restart(): void {
-    changeTimer(timers, timer.id, restarted);
+    apply(restarted);
     toaster.say('Timer restarted', {
       label: 'Undo',
-      run: () => changeTimer(timers, timer.id, () => withoutAlarm(timer)),
+      run: () => apply(() => withoutAlarm(timer)),
     });
   }
 
@@ -51,25 +50,26 @@ export function TimerButtons({ timer }: { timer: Timer }): ReactNode {
 
   return (
     <View style={tw('flex-row flex-wrap gap-2')}>
-      <Button size="small" style={tw('min-w-22 grow')} {...main} {...does(change)} />
-      <Button size="small" style={tw('grow')} label="+1 min" fill="outline" {...does(withExtraMinute)} />
+      <Button
+        size="small"
+        style={tw('min-w-22 grow')}
+        {...main}
+        {...hint}
+        onPress={singleTap(() => apply(change))}
+      />
+      <Button
+        size="small"
+        style={tw('grow')}
+        label="+1 min"
+        fill="outline"
+        {...hint}
+        onPress={repeatableTap(() => apply(withExtraMinute))}
+      />
       <View style={tw('ml-auto flex-row items-center gap-2')}>
         {timer.state !== 'done' && (
-          <IconButton
-            round
-            label="Restart"
-            icon="refresh"
-            accessibilityHint={timer.label}
-            onPress={restart}
-          />
+          <IconButton round label="Restart" icon="refresh" {...hint} onPress={singleTap(restart)} />
         )}
-        <IconButton
-          round
-          label="Delete"
-          icon="trash-outline"
-          accessibilityHint={timer.label}
-          onPress={remove}
-        />
+        <IconButton round label="Delete" icon="trash-outline" {...hint} onPress={singleTap(remove)} />
       </View>
     </View>
   );

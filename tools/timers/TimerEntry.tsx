@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { singleTap } from '@/components/timers/single-tap';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -91,7 +92,7 @@ export function TimerEntry({ onStart }: { onStart: (seconds: number, label: stri
           icon="play"
           disabled={seconds === 0 || seconds > LONGEST_SEC}
           style={tw('min-h-[54px] min-w-32 px-3')}
-          onPress={() => onStart(seconds, label)}
+          onPress={singleTap(() => onStart(seconds, label))}
         />
       </View>
     </View>
