@@ -11,12 +11,10 @@ import { useLive } from '@/hooks/useLive';
 import { useSamples } from '@/hooks/useSamples';
 import type { MotionSample } from '@/lib/device/sensors';
 import {
-  isLevel,
   LEVEL_CALIBRATION,
   offsetOf,
   rawTilt,
   readTilt,
-  worstOf,
   type Face,
   type LevelReading,
   type Tilt,
@@ -28,7 +26,7 @@ import { smooth } from '@/lib/smoothing';
 import type { Vector } from '@/lib/vector';
 
 /** The tick shakes the sensor, so the next one waits until the phone has clearly left level. */
-const TICK_AGAIN_DEG = 1;
+const TICK_AGAIN_STRAY = 2;
 
 const CHOICES = defineChoices('levels', v.object({ beeps: v.boolean() }), { beeps: false });
 
@@ -48,12 +46,17 @@ export type Level = {
   detailsOf: (reading: LevelReading) => Detail[];
 };
 
-type Options = { findFace: (up: Vector, previous?: Face) => Face; missOf: (tilt: Tilt) => Miss };
+type Options = {
+  findFace: (up: Vector, previous?: Face) => Face;
+  missOf: (tilt: Tilt) => Miss;
+  /** The miss as a multiple of its tolerance, so that up to 1 is green. */
+  strayOf: (tilt: Tilt) => number;
+};
 
-const beepGapMs = (degrees: number): number => (isLevel(degrees) ? 110 : Math.min(1200, 180 + degrees * 180));
+const beepGapMs = (stray: number): number => (stray <= 1 ? 110 : Math.min(1200, 180 + stray * 90));
 
 /** What both levels do with the accelerometer. */
-export function useLevel({ findFace, missOf }: Options): Level {
+export function useLevel({ findFace, missOf, strayOf }: Options): Level {
   const { accelerometer } = useDevice();
   const { corrections } = useCalibration(LEVEL_CALIBRATION);
   const [{ beeps }, choose] = useChoices(CHOICES);
@@ -76,9 +79,9 @@ export function useLevel({ findFace, missOf }: Options): Level {
     live.publish(reading);
     miss.set({ x, y });
 
-    const degrees = worstOf({ x, y });
-    if (degrees > TICK_AGAIN_DEG) mayTick.current = true;
-    if (mayTick.current && isLevel(degrees)) {
+    const stray = strayOf(reading);
+    if (stray > TICK_AGAIN_STRAY) mayTick.current = true;
+    if (mayTick.current && stray <= 1) {
       mayTick.current = false;
       vibrate('light');
     }
@@ -86,7 +89,7 @@ export function useLevel({ findFace, missOf }: Options): Level {
 
   useBeeper(beeps && !isHeld, () => {
     const reading = live.getState();
-    return reading && beepGapMs(worstOf(missOf(reading)));
+    return reading && beepGapMs(strayOf(reading));
   });
 
   return {

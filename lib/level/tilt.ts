@@ -72,8 +72,10 @@ export function readTilt(up: Vector, face: Face, corrections: Corrections, zero:
 
 export const worstOf = ({ x, y }: Omit<Tilt, 'face'>): number => Math.max(Math.abs(x), Math.abs(y));
 
-/** Judged on the tenths that are shown, so that the colour never disagrees with the number. */
-export const isLevel = (degrees: number): boolean => roundTo(Math.abs(degrees), 1) <= LEVEL_WITHIN_DEG;
+/** 1 at the edge of green. Judged on the tenths that are shown, so that the colour never disagrees with the number. */
+export const strayFromLevel = (degrees: number): number => roundTo(Math.abs(degrees), 1) / LEVEL_WITHIN_DEG;
+
+export const isLevel = (degrees: number): boolean => strayFromLevel(degrees) <= 1;
 
 /** How far a bubble sits from the middle, from −1 to 1. Fine near level, it still moves at 45°. */
 export function bubbleTravel(degrees: number): number {

@@ -82,6 +82,9 @@ test('the bubble level aims for a slope, beeps, and measures from a zero', async
   await page.getByRole('radio', { name: '1:40' }).click();
   await page.getByRole('switch', { name: 'Beeps' }).click();
   await button(page, 'Close').click();
+  await phone.hold({ accelerometer: { x: -0.018, y: 1, z: 0 } });
+  await expect(page.getByTestId('readout')).toHaveText('1.8%');
+  await expect(page.getByTestId('advice')).toContainText('Raise the left end');
   await phone.hold({ accelerometer: { x: -0.025, y: 1, z: 0 } });
   await expect(page.getByTestId('readout')).toHaveText('2.5%');
   await expect(page.getByTestId('advice')).toHaveText('On target');

@@ -14,7 +14,7 @@ import { Vials } from './Vials';
 
 export function BubbleLevel(): ReactNode {
   const aim = useAim();
-  const level = useLevel({ findFace: faceOf, missOf: aim.missOf });
+  const level = useLevel({ findFace: faceOf, missOf: aim.missOf, strayOf: aim.strayOf });
 
   useSaveButton(() => {
     const reading = level.live.getState();

@@ -8,7 +8,7 @@ import type { Miss } from '@/components/level/useLevel';
 import { Numeral } from '@/components/ui/Numeral';
 import { HUES } from '@/constants/colours/accents';
 import { useLook } from '@/context/look';
-import { bubbleTravel, LEVEL_WITHIN_DEG } from '@/lib/level/tilt';
+import { bubbleTravel } from '@/lib/level/tilt';
 
 const NUMBERED = [1, 2, 5, 10, 45];
 const UNNUMBERED = [0.5, 1.5, 3, 4, 7.5, 15, 20];
@@ -19,10 +19,10 @@ const SCALE_HEIGHT = 34;
 
 const bothWays = (marks: number[]): number[] => marks.flatMap((degrees) => [-degrees, degrees]);
 
-type Props = { width: number; height: number; axis: keyof Miss; miss: SharedValue<Miss> };
+type Props = { width: number; height: number; axis: keyof Miss; gateDeg: number; miss: SharedValue<Miss> };
 
 /** A tube of the accent's colour in its housing, with the high end on the right. */
-export function Vial({ width, height, axis, miss }: Props): ReactNode {
+export function Vial({ width, height, axis, gateDeg, miss }: Props): ReactNode {
   const { tw, colours, hue } = useLook();
   const liquid = useId();
   const { deep, solid, bright, pale } = HUES[hue];
@@ -34,7 +34,7 @@ export function Vial({ width, height, axis, miss }: Props): ReactNode {
   const ticks = (marks: number[], length: number): string =>
     marks.map((degrees) => `M${at(degrees)} ${height - SCALE_HEIGHT + 4}v${length}`).join('');
   const gates = [-1, 1].map(
-    (side) => `M${at(side * LEVEL_WITHIN_DEG) + (side * bubble.width) / 2} ${RIM}v${tube.height}`,
+    (side) => `M${at(side * gateDeg) + (side * bubble.width) / 2} ${RIM}v${tube.height}`,
   );
   const floated = useAnimatedStyle(() => ({
     transform: [{ translateX: reach * bubbleTravel(miss.get()[axis]) }],

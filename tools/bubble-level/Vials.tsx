@@ -7,8 +7,9 @@ import type { Size } from '@/components/ui/Stage';
 import { Tinted } from '@/components/ui/Tinted';
 import { useLook } from '@/context/look';
 import { clamp } from '@/lib/clamp';
-import { isEdge, turnOf } from '@/lib/level/tilt';
+import { isEdge, LEVEL_WITHIN_DEG, turnOf } from '@/lib/level/tilt';
 
+import { steeperAxis } from './advice';
 import { TiltReadout } from './TiltReadout';
 import type { Aim } from './useAim';
 import { Vial } from './Vial';
@@ -24,9 +25,18 @@ export function Vials({ width, height, level, aim }: Props): ReactNode {
   const { tw } = useLook();
   const face = useStore(level.live, (reading) => reading?.face ?? 'bottom');
   const isMet = useStore(level.live, (reading) => reading !== null && aim.isMet(reading));
+  const slopeAxis = useStore(level.live, (reading) =>
+    reading && aim.targetText ? steeperAxis(reading) : 'x',
+  );
   const vial = (axis: 'x' | 'y', length: number, thickness: number): ReactNode => (
     <Tinted hue={isMet ? 'green' : undefined}>
-      <Vial width={length} height={thickness} axis={axis} miss={level.miss} />
+      <Vial
+        width={length}
+        height={thickness}
+        axis={axis}
+        gateDeg={axis === slopeAxis ? aim.toleranceDeg : LEVEL_WITHIN_DEG}
+        miss={level.miss}
+      />
     </Tinted>
   );
 

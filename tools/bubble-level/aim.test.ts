@@ -2,6 +2,7 @@ import { formatRise } from '@/lib/level/slope';
 
 import { liftFor, missTowards } from './advice';
 import { gradientOf, readTarget, spelledOut } from './gradient';
+import { strayFrom } from './tolerance';
 
 const onEdge = (x) => ({ face: 'left', x, y: 0 });
 
@@ -23,6 +24,23 @@ it('reaches a target by raising the end that is already high', () => {
   expect(liftFor(onEdge(0.5), 2, null).end).toBe('right');
   expect(liftFor(onEdge(-0.5), 2, null).end).toBe('left');
   expect(missTowards(onEdge(-2.25), 2).x).toBe(-0.25);
+});
+
+const oneIn = (run) => (Math.atan(1 / run) * 180) / Math.PI;
+
+it.each([
+  ['level', 0, [-0.54, 0.5], [0.56]],
+  ['1:500', oneIn(500), [oneIn(800), oneIn(360)], [0, oneIn(300)]],
+  ['1:80', oneIn(80), [oneIn(99), -oneIn(67)], [oneIn(260), oneIn(101), oneIn(66)]],
+  ['1:40', oneIn(40), [oneIn(49), oneIn(34)], [oneIn(51), oneIn(33)]],
+  ['10°', 10, [9.5, 10.54], [9.4, 10.6]],
+])('turns green for %s only near it', (_, target, near, far) => {
+  expect([...near, ...far].filter((degrees) => strayFrom(onEdge(degrees), target) <= 1)).toEqual(near);
+});
+
+it('allows half a degree across a shallow slope', () => {
+  const isMet = (x) => strayFrom({ face: 'back', x, y: oneIn(80) }, oneIn(80)) <= 1;
+  expect([0.5, 0.6].map(isMet)).toEqual([true, false]);
 });
 
 it.each([

@@ -4,12 +4,13 @@ import { useSetting } from '@/context/records';
 import { useChoices } from '@/hooks/useChoices';
 import { useNumbers } from '@/hooks/useNumbers';
 import { formatRise, formatSpan, SPAN_RULES } from '@/lib/level/slope';
-import { isLevel, worstOf, type Tilt } from '@/lib/level/tilt';
+import type { Tilt } from '@/lib/level/tilt';
 import type { Amount } from '@/lib/numbers/amount';
 import { defineChoicesPerSystem } from '@/lib/records/choices';
 
 import { liftFor, missTowards, steeperAxis } from './advice';
 import { GRADIENT_UNITS, gradientOf, readTarget, spelledOut, type Gradient } from './gradient';
+import { strayFrom, toleranceFor } from './tolerance';
 
 const ChoicesSchema = v.object({ unit: v.picklist(GRADIENT_UNITS), span: v.string(), target: v.string() });
 
@@ -30,7 +31,9 @@ export type Aim = {
   /** As they are shown away from their fields, or null if they are not set. */
   spanText: string | null;
   targetText: string | null;
+  toleranceDeg: number;
   missOf: (tilt: Tilt) => Tilt;
+  strayOf: (tilt: Tilt) => number;
   isMet: (tilt: Tilt) => boolean;
   gradientAt: (tilt: Tilt) => Gradient;
   /** Null when there is nothing left to do. */
@@ -45,7 +48,8 @@ export function useAim(): Aim {
   const target = readTarget(choices.target, choices.unit, mark);
   const length = span.kind === 'value' ? span.value : null;
   const targetDeg = target.kind === 'value' ? target.value : 0;
-  const isMet = (tilt: Tilt): boolean => isLevel(worstOf(missTowards(tilt, targetDeg)));
+  const strayOf = (tilt: Tilt): number => strayFrom(tilt, targetDeg);
+  const isMet = (tilt: Tilt): boolean => strayOf(tilt) <= 1;
   return {
     choices,
     choose,
@@ -53,7 +57,9 @@ export function useAim(): Aim {
     target,
     spanText: formatSpan(span, system, mark),
     targetText: targetDeg > 0 ? spelledOut(choices.target, choices.unit) : null,
+    toleranceDeg: toleranceFor(targetDeg),
     missOf: (tilt) => missTowards(tilt, targetDeg),
+    strayOf,
     isMet,
     gradientAt: (tilt) => gradientOf(tilt[steeperAxis(tilt)], choices.unit, mark),
     instructionAt: (tilt) => {

@@ -11,7 +11,7 @@ import { useChoices } from '@/hooks/useChoices';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import { formatSpan, SPAN_RULES } from '@/lib/level/slope';
-import { flatFaceOf, type Tilt } from '@/lib/level/tilt';
+import { flatFaceOf, type Tilt, strayFromLevel, worstOf } from '@/lib/level/tilt';
 import { defineChoicesPerSystem } from '@/lib/records/choices';
 import { detailsFrom } from '@/lib/records/entry';
 import { roundTo } from '@/lib/rounding';
@@ -29,7 +29,11 @@ export function SurfaceLevel(): ReactNode {
   const [system] = useSetting('unitSystem');
   const { read, mark } = useNumbers();
   const [typed, type] = useChoices(SPANS[system]);
-  const level = useLevel({ findFace: flatFaceOf, missOf: (tilt) => tilt });
+  const level = useLevel({
+    findFace: flatFaceOf,
+    missOf: (tilt) => tilt,
+    strayOf: (tilt) => strayFromLevel(worstOf(tilt)),
+  });
   const rules = SPAN_RULES[system];
   const spans = { x: read(typed.x, rules), y: read(typed.y, rules) };
   const instructionAt = (tilt: Tilt): string | null => instructionFor(tilt, spans, system, mark);
