@@ -32,8 +32,10 @@ async function prepareToPlay(): Promise<void> {
   mode = 'play';
 }
 
+export const isMicrophonePaused = (): boolean => isIos && sounds.size > 0;
+
 async function recordIfFree(): Promise<void> {
-  if (!recording || recording.stream.isStreaming || (isIos && sounds.size > 0)) return;
+  if (!recording || recording.stream.isStreaming || isMicrophonePaused()) return;
   if (isIos) mode = 'record';
   await recording.stream.start().catch(recording.fail);
 }

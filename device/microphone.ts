@@ -1,12 +1,12 @@
 import type { AudioBlock, Microphone } from '@/lib/device/microphone';
 
-import { claimMicrophone } from './audio-session';
+import { claimMicrophone, isMicrophonePaused } from './audio-session';
 import { load } from './libraries';
 import { createStream, shareStream } from './streams';
 
 const STALL_MS = 2000;
 
-export const microphone: Microphone = shareStream(
+const blocks = shareStream(
   createStream<AudioBlock>(({ emit, fail }) => {
     const { AudioStream } = load.audio().AudioModule;
     const stream = new AudioStream({ sampleRate: 48_000, channels: 1, encoding: 'float32' });
@@ -30,3 +30,5 @@ export const microphone: Microphone = shareStream(
     };
   }),
 );
+
+export const microphone: Microphone = { ...blocks, isPaused: isMicrophonePaused };

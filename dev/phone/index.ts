@@ -42,7 +42,7 @@ export function createSimulatedPhone(setup: PhoneSetup = {}, borrowed: Partial<H
     magnetometer: createSensor(store, 'magnetometer'),
     barometer: createSensor(store, 'barometer'),
     light: createSensor(store, 'light'),
-    microphone: createSensor(store, 'microphone'),
+    microphone: { ...createSensor(store, 'microphone'), isPaused: () => false },
     location: createLocationReceiver(store),
   };
 

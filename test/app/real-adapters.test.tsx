@@ -51,18 +51,21 @@ async function heldAfter(step) {
   return held();
 }
 
+const sense = (times = 6) =>
+  act(async () => {
+    for (let sent = 0; sent < times; sent++) {
+      sendRawSamples();
+      await jest.advanceTimersByTimeAsync(200);
+    }
+  });
+
 async function openAndUse(id) {
   await heldAfter(() => router.push(`/tools/${id}`));
   await act(async () => nativeCamera()?.props.onCameraReady());
   for (const stage of screen.UNSAFE_queryAllByType(Stage))
     fireEvent(stage.children[0], 'layout', { nativeEvent: { layout: { width: 350, height: 500 } } });
   if (TOOLS[id]?.startedBy) fireEvent.press(screen.getByLabelText(TOOLS[id].startedBy));
-  await act(async () => {
-    for (let sent = 0; sent < 6; sent++) {
-      sendRawSamples();
-      await jest.advanceTimersByTimeAsync(200);
-    }
-  });
+  await sense();
 }
 
 test('every tool reads the native modules, and lets go of them when it is left', async () => {
@@ -110,7 +113,18 @@ test('a timer is heard over the sound meter, and so is the metronome after it', 
   await settle(5000);
   expect(held()).toEqual(onIos ? ['speaker'] : ['microphone', 'speaker']);
   expect(session).toMatchObject(audible);
+  await sense(20);
+  expect(screen.getByTestId('verdict')).toHaveTextContent(
+    onIos ? 'Paused while the timer rings' : /conversation/i,
+  );
   expect(await heldAfter(() => fireEvent.press(screen.getByLabelText('Stop')))).toEqual(['microphone']);
+  // An iPhone's microphone may be slow to start again.
+  if (onIos) await settle(1200);
+  expect(screen.getByTestId('verdict')).not.toHaveTextContent(/gives nothing/);
+  await sense();
+  expect(screen.getByTestId('readout')).toHaveTextContent(TOOLS['sound-meter'].shows);
+  await settle(3500);
+  expect(screen.getByTestId('verdict')).toHaveTextContent(/gives nothing/);
 
   await openAndUse('metronome');
   expect(held()).toEqual(['speaker']);

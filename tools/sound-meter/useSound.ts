@@ -22,6 +22,7 @@ const CLIP_WARNING_SECONDS = 1.5;
 export const TROUBLES = {
   clipping: { words: 'The microphone is clipping', remark: 'The sound is louder than it can measure' },
   silent: { words: 'The microphone gives nothing', remark: 'It may be muted, or in use by another app' },
+  paused: { words: 'Paused while the timer rings', remark: 'It carries on when the ringing stops' },
 };
 
 type Trouble = keyof typeof TROUBLES;
@@ -47,13 +48,17 @@ export function useSound(): Sound {
   useWhileActive(
     useCallback(() => {
       listen.current = createListener(isWeighted);
+      let wasPaused = false;
       const watch = setInterval(() => {
-        if (!hasHeard.current) {
+        const isPaused = microphone.isPaused();
+        if (isPaused || !hasHeard.current) {
           // A stalled microphone pops again when it is restarted.
           listen.current = createListener(isWeighted);
           meter.interrupt();
-          trouble.publish('silent');
+          // After a pause it needs a moment to start, which is no fault.
+          trouble.publish(isPaused || wasPaused ? 'paused' : 'silent');
         }
+        wasPaused = isPaused;
         hasHeard.current = false;
       }, WATCH_MS);
       return () => {
@@ -61,7 +66,7 @@ export function useSound(): Sound {
         meter.interrupt();
         trouble.publish(null);
       };
-    }, [isWeighted, meter, trouble]),
+    }, [isWeighted, meter, microphone, trouble]),
   );
 
   useSamples(microphone, (block) => {
