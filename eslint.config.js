@@ -66,6 +66,8 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'no-console': 'error',
+      // Syntax that the React Compiler cannot handle yet makes it skip the whole component or hook.
+      'react-hooks/todo': 'error',
       'no-restricted-syntax': [
         'error',
         {
