@@ -63,7 +63,7 @@ export function EntryPage({
           </GradientCard>
           {/* Under a photo, the keyboard would hide it. */}
           {startsInNote && note}
-          <EntryPicture path={entry.imageUri} />
+          <EntryPicture entry={entry} />
           <Handoffs entry={entry} />
           {!startsInNote && note}
           <JobRow entry={entry} />

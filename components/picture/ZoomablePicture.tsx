@@ -19,7 +19,13 @@ const BUTTON_PAN = 0.4;
 /** Less than a scroll view needs, so that a zoomed picture wins the drag. */
 const PAN_SLOP = 2;
 
-type Props = { uri: string; label: string; fit?: Fit; onDrawn?: () => void };
+type Props = {
+  uri: string;
+  label: string;
+  fit?: Fit;
+  onDrawn?: () => void;
+  marks?: (size: Size) => ReactNode;
+};
 
 /** Null until it is known, and for a file that is no picture. */
 function usePixelSize(uri: string): Size | null {
@@ -34,7 +40,14 @@ function usePixelSize(uri: string): Size | null {
   return size;
 }
 
-function Framed({ uri, label, fit = 'contain', onDrawn, window }: Props & { window: Size }): ReactNode {
+function Framed({
+  uri,
+  label,
+  fit = 'contain',
+  onDrawn,
+  marks,
+  window,
+}: Props & { window: Size }): ReactNode {
   const { tw } = useLook();
   const fitted = fitInto(usePixelSize(uri) ?? window, window, fit);
   const { shown, scale, follow, glide } = useFraming(fitted, window);
@@ -80,6 +93,7 @@ function Framed({ uri, label, fit = 'contain', onDrawn, window }: Props & { wind
               style={{ width: fitted.width * OVERSIZE, height: fitted.height * OVERSIZE }}
               onLoadEnd={onDrawn}
             />
+            {marks?.({ width: fitted.width * OVERSIZE, height: fitted.height * OVERSIZE })}
           </Animated.View>
         </View>
       </GestureDetector>

@@ -9,6 +9,9 @@ const DetailSchema = v.object({ label: v.string(), value: v.string() });
 /** Such as 3 of "2.5 L tin" of "Paint". Lines with the same item and pack add up in a shopping list. */
 const PurchaseSchema = v.object({ item: v.string(), pack: v.string(), count: finite });
 
+/** An angle on a picture: its vertex as shares of the width and height, and its arms in degrees clockwise from up. */
+const PictureAngleSchema = v.object({ x: finite, y: finite, arms: v.tuple([finite, finite]) });
+
 export const EntrySchema = v.object({
   id: v.string(),
   toolId,
@@ -22,6 +25,7 @@ export const EntrySchema = v.object({
   text: v.nullable(v.string()),
   /** Relative to the document directory, whose own path can change on iOS. */
   imageUri: v.nullable(v.string()),
+  pictureAngle: v.optional(v.nullable(PictureAngleSchema), null),
   lat: v.nullable(between(-90, 90)),
   lon: v.nullable(between(-180, 180)),
   note: v.string(),
@@ -32,6 +36,7 @@ export const EntrySchema = v.object({
 
 export type Detail = v.InferOutput<typeof DetailSchema>;
 export type Purchase = v.InferOutput<typeof PurchaseSchema>;
+export type PictureAngle = v.InferOutput<typeof PictureAngleSchema>;
 export type NotebookEntry = v.InferOutput<typeof EntrySchema>;
 
 export const BLANK_READING = {
@@ -39,6 +44,7 @@ export const BLANK_READING = {
   value2: null,
   unit: '',
   text: null,
+  pictureAngle: null,
   lat: null,
   lon: null,
   note: '',

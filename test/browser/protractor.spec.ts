@@ -68,3 +68,39 @@ test('the vertex and arms are dragged over a live, then a frozen picture', async
   await choose(page, 'On screen');
   await expect.poll(() => phone.temporaryPictures()).toEqual([]);
 });
+
+test('a saved picture shows its arms after a restart, and they are enlarged with it', async ({
+  page,
+  phone,
+}) => {
+  await phone.open('/tools/protractor');
+  await choose(page, 'Camera');
+  await button(page, 'Freeze').click();
+  const frozen = await page.getByRole('img', { name: 'Frozen picture' }).boundingBox();
+  const vertex = { x: frozen.x + frozen.width / 4, y: frozen.y + frozen.height / 2 + frozen.width / 5 };
+  await drag(page.getByTestId('vertex'), () => vertex);
+  await aim(page, 'b', vertex, 100, 100);
+  await expectAngles(page, '45.0°', '135.0°', '67.5°');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved to notebook')).toBeVisible();
+  await page.goto('/notebook');
+  await page.getByTestId('entry').click();
+
+  async function marks() {
+    const picture = await page.getByRole('img', { name: 'Saved picture' }).boundingBox();
+    const { x, y } = await middleOf(page.getByTestId('saved-vertex'));
+    const arms = await Promise.all((await page.getByTestId('saved-arm').all()).map(middleOf));
+    return [
+      (x - picture.x) / picture.width,
+      (y - picture.y - picture.height / 2) / picture.width,
+      ...arms.map((arm) => Math.atan2(y - arm.y, arm.x - x)),
+    ];
+  }
+  const asPlaced = [1 / 4, 1 / 5, 0, Math.PI / 4].map((each) => expect.closeTo(each));
+  await expect.poll(marks).toEqual(asPlaced);
+  await button(page, 'Zoom in').click();
+  await expect
+    .poll(async () => (await page.getByRole('img', { name: 'Saved picture' }).boundingBox()).height)
+    .toBeCloseTo(720, 0);
+  await expect.poll(marks).toEqual(asPlaced);
+});

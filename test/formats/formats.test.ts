@@ -16,6 +16,8 @@ test('format 1 opens whole', async () => {
   for (const [key, { data }] of Object.entries(others)) expect(records[key].getState()).toMatchObject(data);
   expect(records.notebook.getState()).toMatchObject({
     faults: [],
-    entries: [...notebook.data, ...continuation.data].reverse(),
+    entries: [...notebook.data, ...continuation.data]
+      .reverse()
+      .map((entry) => ({ pictureAngle: null, ...entry })),
   });
 });

@@ -9,14 +9,20 @@ import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { useSaveButton } from '@/hooks/useSaveButton';
+import type { Reading } from '@/lib/records/entry';
 import { roundTo } from '@/lib/rounding';
 
 import { wedgeOf, type Figure } from './geometry';
 import { MODE_NAMES, readAngle, type Mode } from './reading';
 
-type Props = { figure: Movable<Figure>; mode: Mode; isBlank?: boolean; pictureUri?: string };
+type Props = {
+  figure: Movable<Figure>;
+  mode: Mode;
+  isBlank?: boolean;
+  pictureOf?: () => Pick<Reading, 'pictureUri' | 'pictureAngle'> | null;
+};
 
-export function AngleReadout({ figure, mode, isBlank, pictureUri }: Props): ReactNode {
+export function AngleReadout({ figure, mode, isBlank, pictureOf }: Props): ReactNode {
   const { tw } = useLook();
   const { mark } = useNumbers();
   // Rounded first, so that the angle and its supplement add up to 180 as shown.
@@ -32,7 +38,7 @@ export function AngleReadout({ figure, mode, isBlank, pictureUri }: Props): Reac
       reading && {
         ...reading.saved,
         unit: '°',
-        pictureUri,
+        ...pictureOf?.(),
         details: [...others, { label: 'Mode', value: MODE_NAMES[mode] }],
       },
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { FreezeRow, SideSwitch, TorchSwitch } from '@/components/camera/CameraButtons';
@@ -12,12 +12,15 @@ import { useLook } from '@/context/look';
 
 import { AngleReadout } from './AngleReadout';
 import { ArmHandles, Arms, Wedge } from './Arms';
-import { dragVertex, FIRST_FIGURE, vertexOf, type Figure } from './geometry';
+import { angleOn, dragVertex, FIRST_FIGURE, vertexOf, type Figure } from './geometry';
 import { Nudgers } from './Nudgers';
 
-function Overlay({ figure, width, height }: Size & { figure: Movable<Figure> }): ReactNode {
+type OverlayProps = Size & { figure: Movable<Figure>; boardRef: Ref<Size> };
+
+function Overlay({ figure, boardRef, width, height }: OverlayProps): ReactNode {
   const { tw } = useLook();
   const board = { width, height, reach: Math.max(width, height) / 2 };
+  useImperativeHandle(boardRef, () => board);
   return (
     <>
       <Wedge figure={figure} board={board} radius={72} />
@@ -49,15 +52,26 @@ export function OverCamera(): ReactNode {
   const { tw } = useLook();
   const camera = useCamera();
   const figure = useMovable(FIRST_FIGURE);
+  const board = useRef<Size>(null);
   const [torch, setTorch] = useTorchSwitch();
   const [movesVertex, setMovesVertex] = useState(false);
   const isBlank = !camera.session && !camera.frozen;
   return (
     <>
       <Viewfinder camera={camera} torch={torch}>
-        <Stage>{(size) => <Overlay figure={figure} {...size} />}</Stage>
+        <Stage>{(size) => <Overlay figure={figure} boardRef={board} {...size} />}</Stage>
       </Viewfinder>
-      <AngleReadout figure={figure} mode="camera" isBlank={isBlank} pictureUri={camera.frozen?.uri} />
+      <AngleReadout
+        figure={figure}
+        mode="camera"
+        isBlank={isBlank}
+        pictureOf={() =>
+          camera.frozen && {
+            pictureUri: camera.frozen.uri,
+            pictureAngle: board.current && angleOn(camera.frozen, figure.live.getState(), board.current),
+          }
+        }
+      />
       <Nudgers figure={figure} movesVertex={movesVertex} disabled={isBlank} />
       <View style={tw('flex-row gap-2')}>
         <SideSwitch label="Vertex" icon="move-outline" isOn={movesVertex} onChange={setMovesVertex} />

@@ -1,6 +1,9 @@
+import type { Size } from '@/components/ui/Stage';
 import { toDegrees, wrap180, wrap360 } from '@/lib/angles';
 import { clamp } from '@/lib/clamp';
 import { onDial, type Point } from '@/lib/drawing';
+import { fitInto } from '@/lib/pictures/framing';
+import type { PictureAngle } from '@/lib/records/entry';
 
 const HANDLE = 44;
 const NUDGE_DEG = 0.1;
@@ -15,7 +18,7 @@ export type Figure = Record<ArmName, number> & Point;
 export const FIRST_FIGURE: Figure = { a: 90, b: 30, x: 0, y: 0 };
 
 /** `reach` is how far from the vertex a handle may sit. */
-export type Board = { width: number; height: number; reach: number };
+export type Board = Size & { reach: number };
 
 /** The smaller angle between the arms, and the arm that it runs clockwise from. */
 export function wedgeOf({ a, b }: Figure): { start: number; sweep: number } {
@@ -24,15 +27,22 @@ export function wedgeOf({ a, b }: Figure): { start: number; sweep: number } {
 }
 
 /** The vertex stays this far within the board, which leaves room for a handle on every side of it. */
-const roomOn = ({ width, height }: Board): Point => ({
+const roomOn = ({ width, height }: Size): Point => ({
   x: width / 2 - 1.5 * HANDLE,
   y: height / 2 - 1.5 * HANDLE,
 });
 
 /** From the middle of the board. */
-export function vertexOf({ x, y }: Figure, board: Board): Point {
+export function vertexOf({ x, y }: Figure, board: Size): Point {
   const room = roomOn(board);
   return { x: x * room.x, y: y * room.y };
+}
+
+/** The picture covers the board, so some of it lies beyond the board's edges. */
+export function angleOn(picture: Size, figure: Figure, board: Size): PictureAngle {
+  const { width, height } = fitInto(picture, board, 'cover');
+  const { x, y } = vertexOf(figure, board);
+  return { x: 0.5 + x / width, y: 0.5 + y / height, arms: [figure.a, figure.b] };
 }
 
 /** A handle slides in along its arm to stay on the board. B sits inside A, so neither hides the other. */

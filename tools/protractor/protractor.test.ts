@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { dragArm, dragVertex, handleOf, nudgeArm, wedgeOf } from './geometry';
+import { angleOn, dragArm, dragVertex, handleOf, nudgeArm, wedgeOf } from './geometry';
 import { readAngle } from './reading';
 
 const BOARD = { width: 328, height: 240, reach: 164 };
@@ -44,4 +44,15 @@ test.each(['a', 'b'])('nudging arm %s opens and closes the angle, up to its limi
 
 test('the vertex stops short of the edges', () => {
   expect(dragVertex({ x: 0, y: 0 }, { x: 900, y: -900 }, BOARD)).toEqual({ x: 1, y: -1 });
+});
+
+test('the vertex is found on a picture that the board crops', () => {
+  // The vertex is 66 points from the left and bottom of a 300-point square, which shows half of each picture.
+  const [figure, square] = [
+    { a: 90, b: 30, x: -1, y: 1 },
+    { width: 300, height: 300 },
+  ];
+  const at = (x, y) => ({ x: expect.closeTo(x, 9), y: expect.closeTo(y, 9), arms: [90, 30] });
+  expect(angleOn({ width: 1000, height: 2000 }, figure, square)).toEqual(at(66 / 300, (150 + 234) / 600));
+  expect(angleOn({ width: 2000, height: 1000 }, figure, square)).toEqual(at((150 + 66) / 600, 234 / 300));
 });
