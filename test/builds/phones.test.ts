@@ -23,12 +23,17 @@ test('prebuild makes both projects, and only debug builds reach the network', ()
   expect(read('ios/Pocketwright/Pocketwright.entitlements')).not.toContain('aps-environment');
 });
 
-test.each(['android', 'ios'])('the %s bundle holds the real device and no stand-in', (platform) => {
-  const output = `dist/${platform}`;
-  // The Hermes compiler does not run on every machine.
-  run('expo', 'export', '--platform', platform, '--source-maps', '--no-bytecode', '--output-dir', output);
-  const map = readdirSync(output, { recursive: true }).find((file) => file.endsWith('.map'));
-  const { sources } = JSON.parse(readFileSync(path.join(output, map), 'utf8'));
-  expect(sources).toEqual(expect.arrayContaining(['/device/index.ts', '/tools/compass/index.ts']));
-  expect(sources.filter((file) => /^\/(dev|test)\/|\.test\.|tesseract/.test(file))).toEqual([]);
-});
+test.each(['android', 'ios'])(
+  'the %s bundle holds the real device, and no stand-in or unused font',
+  (platform) => {
+    const output = `dist/${platform}`;
+    // The Hermes compiler does not run on every machine.
+    run('expo', 'export', '--platform', platform, '--source-maps', '--no-bytecode', '--output-dir', output);
+    const map = readdirSync(output, { recursive: true }).find((file) => file.endsWith('.map'));
+    const { sources } = JSON.parse(readFileSync(path.join(output, map), 'utf8'));
+    expect(sources).toEqual(expect.arrayContaining(['/device/index.ts', '/tools/compass/index.ts']));
+    expect(
+      sources.filter((file) => /^\/(dev|test)\/|\.test\.|tesseract|material-symbols/.test(file)),
+    ).toEqual([]);
+  },
+);
