@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { create, type Style, type TailwindFn } from 'twrnc';
+import { Platform, StyleSheet } from 'react-native';
+import type { Style, TailwindFn } from 'twrnc';
+// The package's main entry would first make an instance that nothing here uses.
+import { create } from 'twrnc/create';
 
 import { BRAND_HUE, HUES, type Hue } from '@/constants/colours/accents';
 import { paletteFor, type Palette, type Scheme } from '@/constants/colours/palette';
@@ -32,7 +34,8 @@ function tailwindFor(scheme: Scheme): TailwindFn {
     const { accent, accentInk, accentGlow } = paletteFor(scheme, hue);
     Object.assign(colors, { [hue]: accent, [`${hue}Ink`]: accentInk, [`${hue}Glow`]: accentGlow });
   }
-  return create({ theme: { colors, fontFamily: { ...TYPEFACES, icon: ICON_FONT } } });
+  const theme = { colors, fontFamily: { ...TYPEFACES, icon: ICON_FONT } };
+  return create({ theme }, Platform.OS, Platform.constants?.reactNativeVersion);
 }
 
 const looks = cached((scheme: Scheme) => {
