@@ -1,11 +1,6 @@
 import { CATALOGUE, type Tool } from '@/constants/catalogue';
 
-/** Lower case without accents, so that text matches however it was typed. */
-export const foldText = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+import { foldText } from './fold';
 
 const singular = (word: string): string => (word.length > 3 ? word.replace(/s$/, '') : word);
 

@@ -1,5 +1,5 @@
 import type { IconName } from '@/constants/icons';
-import { foldText } from '@/lib/search';
+import { foldText } from '@/lib/fold';
 
 export type CalculatorTool = 'materials' | 'maths';
 

@@ -57,6 +57,8 @@ test('the shopping list adds up only what comes in the same pack', () => {
 
 test.each([
   ['  CAFE  ', ['a']],
+  ["tom's", ['a']],
+  ['½” pipe', ['b']],
   ['230 supply', ['b']],
   ['bathroom ruler', ['b']],
   ['paint', ['a']],
@@ -65,8 +67,13 @@ test.each([
   ['', ['a', 'b']],
 ])('searching for "%s" finds %j', (query, ids) => {
   const entries = [
-    entry({ id: 'a', note: 'Café shelf', purchases: [{ item: 'Paint', pack: 'tin', count: 1 }] }),
-    entry({ id: 'b', text: 'Supply\n230 V', jobId: 'j', details: [{ label: 'North', value: 'Magnetic' }] }),
+    entry({ id: 'a', note: 'Tom’s café shelf', purchases: [{ item: 'Paint', pack: 'tin', count: 1 }] }),
+    entry({
+      id: 'b',
+      text: 'Supply\n230 V, 1/2" pipe',
+      jobId: 'j',
+      details: [{ label: 'North', value: 'Magnetic' }],
+    }),
   ];
   expect(searchEntries(entries, [BATHROOM], query).map(({ id }) => id)).toEqual(ids);
 });

@@ -1,7 +1,7 @@
 import { toolById } from '@/constants/catalogue';
 import type { NotebookEntry } from '@/lib/records/entry';
 import type { Job } from '@/lib/records/jobs';
-import { foldText } from '@/lib/search';
+import { foldedWords, foldText } from '@/lib/fold';
 
 // Folding is the slow part, and an entry is replaced whenever it changes.
 const folded = new WeakMap<NotebookEntry, string>();
@@ -23,11 +23,8 @@ export function searchEntries(
   jobs: readonly Job[],
   query: string,
 ): readonly NotebookEntry[] {
-  return foldText(query)
-    .split(/\s+/)
-    .filter(Boolean)
-    .reduce((found, term) => {
-      const jobIds = jobs.filter(({ name }) => foldText(name).includes(term)).map(({ id }) => id);
-      return found.filter((entry) => wordsOf(entry).includes(term) || jobIds.includes(entry.jobId ?? ''));
-    }, entries);
+  return foldedWords(query).reduce((found, term) => {
+    const jobIds = jobs.filter(({ name }) => foldText(name).includes(term)).map(({ id }) => id);
+    return found.filter((entry) => wordsOf(entry).includes(term) || jobIds.includes(entry.jobId ?? ''));
+  }, entries);
 }

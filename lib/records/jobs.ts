@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { foldText } from '@/lib/search';
+import { foldText } from '@/lib/fold';
 
 export const JOB_NAME_LIMIT = 40;
 

@@ -8,6 +8,7 @@ import { useSetting } from '@/context/records';
 import { useNumbers } from '@/hooks/useNumbers';
 import { cardinalOf } from '@/lib/bearing';
 import { formatDay } from '@/lib/dates';
+import { foldedWords, foldText } from '@/lib/fold';
 import { formatDistance } from '@/lib/geo/lengths';
 import { formatDecimal } from '@/lib/geo/place';
 import { routeBetween } from '@/lib/geo/route';
@@ -32,8 +33,8 @@ export function PointsSheet({ points, signal, onChoose, onClose }: Props): React
   const [system] = useSetting('unitSystem');
   const [here] = useState(() => signal.getState().fix);
   const [query, setQuery] = useState('');
-  const words = query.toLowerCase().split(/\s+/);
-  const found = points.filter((point) => words.every((word) => titleOf(point).toLowerCase().includes(word)));
+  const words = foldedWords(query);
+  const found = points.filter((point) => words.every((word) => foldText(titleOf(point)).includes(word)));
 
   function hintFor(point: SavedPoint): string {
     const day = formatDay(new Date(point.createdAt));
