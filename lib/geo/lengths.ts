@@ -5,24 +5,24 @@ import { convert } from '@/lib/units/convert';
 
 export const UNKNOWN = 'Unknown';
 
-export const LENGTH_UNITS = {
+export const DISTANCE_UNITS = {
   metric: { short: 'm', long: 'km' },
   imperial: { short: 'ft', long: 'mi' },
 } as const;
 
 export const inShortUnit = (metres: number, system: UnitSystem): number =>
-  convert(metres, 'm', LENGTH_UNITS[system].short);
+  convert(metres, 'm', DISTANCE_UNITS[system].short);
 
 /** In whole metres or feet. */
 export const formatLength = (metres: number | null, system: UnitSystem): string =>
   metres === null
     ? UNKNOWN
-    : `${formatFixed(inShortUnit(metres, system), 0, '.')} ${LENGTH_UNITS[system].short}`;
+    : `${formatFixed(inShortUnit(metres, system), 0, '.')} ${DISTANCE_UNITS[system].short}`;
 
 /** "85 m", "2.13 km", "48.2 km" or "344 km". */
 export function formatDistance(metres: number, system: UnitSystem, mark: DecimalMark): string {
   if (Math.round(inShortUnit(metres, system)) < 1000) return formatLength(metres, system);
-  const { long } = LENGTH_UNITS[system];
+  const { long } = DISTANCE_UNITS[system];
   const value = convert(metres, 'm', long);
   return `${formatFixed(value, value < 10 ? 2 : value < 100 ? 1 : 0, mark)} ${long}`;
 }

@@ -1,5 +1,5 @@
 import type { DecimalMark } from '@/lib/device/system';
-import { formatLength, inShortUnit, LENGTH_UNITS } from '@/lib/geo/lengths';
+import { DISTANCE_UNITS, formatLength, inShortUnit } from '@/lib/geo/lengths';
 import { formatFixed } from '@/lib/numbers/format';
 import { detailsFrom, type Detail, type Reading } from '@/lib/records/entry';
 import type { UnitSystem } from '@/lib/records/settings';
@@ -30,7 +30,7 @@ export function displayOf(sensed: Sensed, system: UnitSystem, mark: DecimalMark)
   return {
     title,
     basis,
-    unit: LENGTH_UNITS[system].short,
+    unit: DISTANCE_UNITS[system].short,
     figure:
       value === null
         ? null

@@ -1,7 +1,7 @@
 import { wrap180 } from '@/lib/angles';
 import type { DecimalMark } from '@/lib/device/system';
 import { steps } from '@/lib/drawing';
-import { LENGTH_UNITS } from '@/lib/geo/lengths';
+import { DISTANCE_UNITS } from '@/lib/geo/lengths';
 import { formatFixed, formatRounded } from '@/lib/numbers/format';
 import type { UnitSystem } from '@/lib/records/settings';
 import { roundTo } from '@/lib/rounding';
@@ -65,7 +65,7 @@ export function scaleBarOf(
   system: UnitSystem,
   mark: DecimalMark,
 ): { length: number; label: string } {
-  const { short, long } = LENGTH_UNITS[system];
+  const { short, long } = DISTANCE_UNITS[system];
   const longestM = (LONGEST_BAR * metresPerDegree(view.y)) / view.scale;
   const unit = convert(longestM, 'm', long) >= 1 ? long : short;
   const longest = convert(longestM, 'm', unit);
