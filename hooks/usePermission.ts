@@ -13,6 +13,16 @@ export type PermissionControl = {
   openSettings: () => void;
 };
 
+/** The button that gets a missing permission. Once it has been refused, only the phone's settings can. */
+export const remedyFor = ({
+  state,
+  ask,
+  openSettings,
+}: PermissionControl): { label: string; onPress: () => void } =>
+  state === 'denied'
+    ? { label: 'Open settings', onPress: openSettings }
+    : { label: 'Allow', onPress: () => void ask() };
+
 const refused = (): PermissionState => 'denied';
 
 /** Checks again whenever the user comes back, as they may have been to the phone's settings. */

@@ -16,9 +16,11 @@ export function formatTimeOfDay(date: Date, uses24HourClock: boolean): string {
 export const formatMoment = (date: Date, uses24HourClock: boolean): string =>
   `${formatDay(date)}, ${formatTimeOfDay(date, uses24HourClock)}`;
 
+/** By the calendar, so that a day of 23 or 25 hours still counts as one. */
+export const isDaysAfter = (date: Date, now: Date, days: number): boolean =>
+  formatDay(date) === formatDay(new Date(now.getFullYear(), now.getMonth(), now.getDate() + days));
+
 export function nameOfDay(date: Date, now: Date): string {
-  const day = formatDay(date);
-  const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-  if (day === formatDay(now)) return 'Today';
-  return day === formatDay(yesterday) ? 'Yesterday' : day;
+  if (isDaysAfter(date, now, 0)) return 'Today';
+  return isDaysAfter(date, now, -1) ? 'Yesterday' : formatDay(date);
 }

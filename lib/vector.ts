@@ -23,3 +23,13 @@ export const mean = (vectors: readonly Vector[]): Vector =>
 
 /** In radians. Unlike acos, this stays exact for nearly parallel vectors. */
 export const angleBetween = (a: Vector, b: Vector): number => Math.atan2(magnitude(cross(a, b)), dot(a, b));
+
+/** A share of the way from one vector to another. */
+export const towards = (from: Vector, to: Vector, share: number): Vector => ({
+  x: from.x + share * (to.x - from.x),
+  y: from.y + share * (to.y - from.y),
+  z: from.z + share * (to.z - from.z),
+});
+
+export const distance = (a: Vector, b: Vector): number =>
+  Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2);

@@ -1,6 +1,6 @@
 import { toDegrees } from '@/lib/angles';
 import type { MotionSample } from '@/lib/device/sensors';
-import { angleBetween, magnitude, mean, subtract, type Vector } from '@/lib/vector';
+import { angleBetween, distance, magnitude, mean, type Vector } from '@/lib/vector';
 
 const STEADY_SEC = 1;
 /** Long enough for the tap that started it to die away. */
@@ -18,7 +18,7 @@ export function watchForSteady(): (sample: MotionSample) => Steadiness {
   let run: MotionSample[] = [];
   return (sample) => {
     startedAt ??= sample.t;
-    if (run.length > 0 && magnitude(subtract(sample, mean(run))) > JOLT_G) run = [];
+    if (run.length > 0 && distance(sample, mean(run)) > JOLT_G) run = [];
     run.push(sample);
     const progress = (sample.t - run[0].t) / STEADY_SEC;
     if (progress >= 1) {

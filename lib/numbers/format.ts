@@ -1,4 +1,5 @@
 import type { DecimalMark } from '@/lib/device/system';
+import { roundTo } from '@/lib/rounding';
 
 /** With exactly this many decimals, and never "-0.0". */
 export function formatFixed(value: number, decimals: number, mark: DecimalMark): string {
@@ -8,7 +9,7 @@ export function formatFixed(value: number, decimals: number, mark: DecimalMark):
 
 /** With at most this many decimals. */
 export function formatRounded(value: number, decimals: number, mark: DecimalMark): string {
-  return String(Number(value.toFixed(decimals))).replace('.', mark);
+  return String(roundTo(value, decimals)).replace('.', mark);
 }
 
 /** A float can fall just short of a half, which would round 161.13125 down while 1611.3125 goes up. */

@@ -1,15 +1,13 @@
-import { formatDay, formatTimeOfDay } from '@/lib/dates';
+import { formatDay, formatTimeOfDay, isDaysAfter } from '@/lib/dates';
 import type { Timer } from '@/lib/records/time';
 
 import { endOf, stateAt } from './timer';
 
 /** Nothing for today. The others have a space before them. */
 function dayOf(end: Date, now: Date): string {
-  const isDaysAway = (days: number): boolean =>
-    formatDay(end) === formatDay(new Date(now.getFullYear(), now.getMonth(), now.getDate() + days));
-  if (isDaysAway(0)) return '';
-  if (isDaysAway(1)) return ' tomorrow';
-  return isDaysAway(-1) ? ' yesterday' : ` ${formatDay(end)}`;
+  if (isDaysAfter(end, now, 0)) return '';
+  if (isDaysAfter(end, now, 1)) return ' tomorrow';
+  return isDaysAfter(end, now, -1) ? ' yesterday' : ` ${formatDay(end)}`;
 }
 
 /** Such as "Paused" or "Ends at 14:05". It names the day unless that is today. */

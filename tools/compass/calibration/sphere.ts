@@ -1,4 +1,4 @@
-import { add, cross, dot, magnitude, mean, scale, subtract, type Vector } from '@/lib/vector';
+import { add, cross, distance, dot, mean, scale, subtract, type Vector } from '@/lib/vector';
 
 /** `scatter` is the RMS distance of the points from its surface. */
 export type Sphere = { centre: Vector; radius: number; scatter: number };
@@ -19,11 +19,11 @@ export function fitSphere(points: readonly Vector[]): Sphere | null {
   // Cramer's rule, for covariance × centre = skew.
   const solved = { x: dot(skew, cross(b, c)), y: dot(skew, cross(c, a)), z: dot(skew, cross(a, b)) };
   const centre = add(middle, scale(solved, 1 / determinant));
-  const distances = points.map((point) => magnitude(subtract(point, centre)));
+  const distances = points.map((point) => distance(point, centre));
   const radius = average(distances);
   return {
     centre,
     radius,
-    scatter: Math.sqrt(average(distances.map((distance) => (distance - radius) ** 2))),
+    scatter: Math.sqrt(average(distances.map((each) => (each - radius) ** 2))),
   };
 }

@@ -1,7 +1,6 @@
 import type { CalibrationOutcome } from '@/lib/records/calibration';
-import { magnitude, subtract, type Vector } from '@/lib/vector';
+import { distance, magnitude, subtract, type Vector } from '@/lib/vector';
 
-import { distance } from '../heading/towards';
 import { fitSphere, type Sphere } from './sphere';
 
 /** Of 24. Spinning the phone about one axis reaches 16 at most, and leaves the fit loose along that axis. */

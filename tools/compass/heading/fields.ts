@@ -1,7 +1,5 @@
 import { isWithin, type FieldRange } from '@/lib/earth-field';
-import { magnitude, type Vector } from '@/lib/vector';
-
-import { distance, towards } from './towards';
+import { distance, magnitude, towards, type Vector } from '@/lib/vector';
 
 /** Indoors the Earth's field varies by about a tenth, so two that differ by twice that are not the same. */
 const SAME_WITHIN = 0.2;

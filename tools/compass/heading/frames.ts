@@ -1,7 +1,5 @@
 import type { MotionSample } from '@/lib/device/sensors';
-import type { Vector } from '@/lib/vector';
-
-import { towards } from './towards';
+import { towards, type Vector } from '@/lib/vector';
 
 /** Bounds what piles up while one sensor is silent. */
 const LONGEST_QUEUE = 2000;

@@ -1,7 +1,7 @@
 import { alphaAfter } from '@/lib/smoothing';
+import { distance, towards } from '@/lib/vector';
 
 import type { Frame } from './frames';
-import { distance, towards } from './towards';
 
 /** Above the sensors' smoothed noise and below a walker's sway: in g, rad/s and µT. */
 const STILL_WITHIN = { force: 0.03, rate: 0.03, field: 2.5 };

@@ -1,9 +1,8 @@
-import { add, magnitude, scale, ZERO_VECTOR, type Vector } from '@/lib/vector';
+import { add, distance, magnitude, scale, towards, ZERO_VECTOR, type Vector } from '@/lib/vector';
 
 import { afterTurn, toPhone, toWorld, type Axes } from './axes';
 import type { Frame } from './frames';
 import { NOISE } from './noise';
-import { distance, towards } from './towards';
 
 const UNTURNED: Axes = { east: { x: 1, y: 0, z: 0 }, north: { x: 0, y: 1, z: 0 }, up: { x: 0, y: 0, z: 1 } };
 
