@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { COLUMN } from '@/components/ui/Page';
+import { COLUMN } from '@/components/ui/column';
 import { Text } from '@/components/ui/Text';
 import { HUES } from '@/constants/colours/accents';
 import { useLook } from '@/context/look';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { COLUMN } from '@/components/ui/Page';
+import { COLUMN } from '@/components/ui/column';
 import { SectionLabel } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useLatest } from '@/hooks/useLatest';

@@ -3,9 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { COLUMN } from '@/components/ui/column';
 import { Confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
-import { COLUMN, PageBody } from '@/components/ui/Page';
+import { PageBody } from '@/components/ui/Page';
 import { goBack } from '@/components/ui/PageHeader';
 import type { ToolId } from '@/constants/catalogue';
 import { useLook } from '@/context/look';

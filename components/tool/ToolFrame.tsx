@@ -6,7 +6,7 @@ import { ReadingSourceContext, type ReadingSource } from '@/hooks/useSaveButton'
 import { useSaveReading } from '@/hooks/useSaveReading';
 
 import { GuideSheet, type Guide } from './GuideSheet';
-import { ToolHeader } from './ToolHeader';
+import { countButtons, ToolHeader } from './ToolHeader';
 import { ToolPage } from './ToolPage';
 
 type Props = { tool: Tool; guide: Guide; children: ReactNode };
@@ -31,7 +31,7 @@ export function ToolFrame({ tool, guide, children }: Props): ReactNode {
     </>
   );
   return (
-    <ToolPage tool={tool} header={header}>
+    <ToolPage tool={tool} header={header} buttonsAfterTitle={countButtons(tool)}>
       <ReadingSourceContext value={source}>{children}</ReadingSourceContext>
     </ToolPage>
   );

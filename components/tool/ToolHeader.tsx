@@ -14,6 +14,10 @@ import { StarButton } from './StarButton';
 
 type Props = { tool: Tool; onGuide: () => void; onSave: () => void };
 
+/** The star, and Calibrate and Save where the tool has them. */
+export const countButtons = ({ calibratable, saves }: Tool): number =>
+  [true, calibratable, saves].filter(Boolean).length;
+
 export function ToolHeader({ tool, onGuide, onSave }: Props): ReactNode {
   const { tw } = useLook();
   const title = (

@@ -29,11 +29,13 @@ function Gates({ tool, children }: Props): ReactNode {
   return tool.permission ? <PermissionGate permission={tool.permission}>{running}</PermissionGate> : running;
 }
 
+type PageProps = Props & { header: ReactNode; buttonsAfterTitle?: number };
+
 /** A page in a tool's accent, whose body runs only with the hardware and permission that the tool needs. */
-export function ToolPage({ tool, header, children }: Props & { header: ReactNode }): ReactNode {
+export function ToolPage({ tool, header, buttonsAfterTitle = 0, children }: PageProps): ReactNode {
   return (
     <Tinted hue={tool.hue}>
-      <Page header={header} toastAt="title">
+      <Page header={header} toastAt={{ buttonsAfterTitle }}>
         <CrashBoundary>
           <Gates tool={tool}>{children}</Gates>
         </CrashBoundary>

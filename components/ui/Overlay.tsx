@@ -56,7 +56,7 @@ export function Overlay({ label, motion, onClose, children }: Props): ReactNode 
         closing?.next?.();
       }}
     >
-      <AboveKeyboard toastAt="title">{children(close)}</AboveKeyboard>
+      <AboveKeyboard toastAt={{ buttonsAfterTitle: 1 }}>{children(close)}</AboveKeyboard>
     </Modal>
   );
 }

@@ -5,10 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '@/context/look';
 
 import { AboveKeyboard } from './AboveKeyboard';
+import { COLUMN } from './column';
 import type { ToastPlace } from './ToastCard';
-
-/** The classes that centre a page's content and cap its width. */
-export const COLUMN = 'w-full max-w-[860px] self-center';
 
 type Props = { header: ReactNode; plain?: boolean; toastAt?: ToastPlace; children: ReactNode };
 

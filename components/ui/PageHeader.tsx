@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useLook } from '@/context/look';
 
 import { IconButton } from './Button';
-import { COLUMN } from './Page';
+import { COLUMN } from './column';
 import { Text } from './Text';
 
 /** A screen that was opened by a link has nothing behind it. */

@@ -6,54 +6,87 @@ import { useLook } from '@/context/look';
 import { useToaster } from '@/context/toast';
 import type { Toast } from '@/lib/toaster';
 
+import { COLUMN } from './column';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** A tool or a sheet has controls down to its foot, so its toast lies over the title, between Back and Save. */
-export type ToastPlace = 'title' | 'foot';
+/** A tool or a sheet has controls down to its foot, so its toast lies over the title, clear of the header's buttons. */
+export type ToastPlace = 'foot' | { buttonsAfterTitle: number };
 
-export function ToastCard({ toast, at }: { toast: Toast; at: ToastPlace }): ReactNode {
+type Props = { toast: Toast; at: ToastPlace };
+
+/** A header's margin, and its buttons with their gaps. */
+const roomFor = (buttons: number): number => 12 + 48 * buttons;
+
+function Contents({ toast: { message, isFailure, action }, at }: Props): ReactNode {
+  const { tw } = useLook();
+  const { dismiss } = useToaster();
+  const isNarrow = at !== 'foot' && at.buttonsAfterTitle > 1;
+  const type = {
+    kind: isNarrow ? 'small' : 'strong',
+    maxFontSizeMultiplier: at === 'foot' ? 2 : 1.2,
+  } as const;
+  const words = (
+    <Text {...type} tone="ink" numberOfLines={action && 2} style={tw('shrink')}>
+      {message}
+    </Text>
+  );
+  const button = action && (
+    <Tappable
+      label={action.label}
+      style={tw('justify-center', isNarrow ? 'flex-1 pl-3 pr-1' : 'px-3.5')}
+      onPress={() => {
+        dismiss();
+        action.run();
+      }}
+    >
+      {isNarrow && words}
+      <Text {...type} tone="accentInk" style={tw('font-700')}>
+        {action.label}
+      </Text>
+    </Tappable>
+  );
+  if (button && isNarrow) return button;
+  return (
+    <>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={tw(
+          'shrink grow flex-row items-center py-1',
+          isNarrow ? 'gap-1.5 px-2' : 'gap-2 px-3.5',
+          button && 'pr-0',
+        )}
+        onPress={dismiss}
+      >
+        {!button && (
+          <Icon name={isFailure ? 'alert-circle' : 'checkmark-circle'} tone={isFailure ? 'danger' : 'good'} />
+        )}
+        {words}
+      </Pressable>
+      {button}
+    </>
+  );
+}
+
+export function ToastCard({ toast, at }: Props): ReactNode {
   const { tw } = useLook();
   const { top } = useSafeAreaInsets();
-  const { dismiss } = useToaster();
-  const { message, isFailure, action } = toast;
-  const place = at === 'title' ? [tw('inset-x-15'), { top: top + 6 }] : tw('inset-x-4 bottom-4');
-  const width = at === 'title' ? 'w-full max-w-80' : 'max-w-full';
-  const type = { kind: 'strong', maxFontSizeMultiplier: at === 'title' ? 1.3 : 2 } as const;
+  const place =
+    at === 'foot'
+      ? tw('bottom-4 items-center px-4')
+      : { top: top + 6, paddingLeft: roomFor(1), paddingRight: roomFor(at.buttonsAfterTitle) };
   return (
-    <View style={[tw('pointer-events-box-none absolute items-center'), place]}>
-      <View testID="toast" style={tw('min-h-12 flex-row rounded-3xl bg-card shadow-lg', width)}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={tw('shrink grow flex-row items-center gap-2 py-1 pl-3.5', !action && 'pr-4')}
-          onPress={dismiss}
-        >
-          {!action && (
-            <Icon
-              name={isFailure ? 'alert-circle' : 'checkmark-circle'}
-              tone={isFailure ? 'danger' : 'good'}
-            />
-          )}
-          <Text {...type} style={tw('shrink')}>
-            {message}
-          </Text>
-        </Pressable>
-        {action && (
-          <Tappable
-            label={action.label}
-            style={tw('justify-center px-3.5')}
-            onPress={() => {
-              dismiss();
-              action.run();
-            }}
-          >
-            <Text {...type} tone="accentInk">
-              {action.label}
-            </Text>
-          </Tappable>
+    <View style={[tw(COLUMN, 'pointer-events-box-none absolute'), place]}>
+      <View
+        testID="toast"
+        style={tw(
+          'min-h-12 flex-row rounded-2xl bg-card shadow-lg',
+          at === 'foot' ? 'max-w-full' : 'max-w-80',
         )}
+      >
+        <Contents toast={toast} at={at} />
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
-import { COLUMN } from '@/components/ui/Page';
+import { COLUMN } from '@/components/ui/column';
 import { Stage } from '@/components/ui/Stage';
 import { useDevice } from '@/context/device';
 import { useLook } from '@/context/look';

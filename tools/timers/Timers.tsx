@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { COLUMN, PageBody } from '@/components/ui/Page';
+import { COLUMN } from '@/components/ui/column';
+import { PageBody } from '@/components/ui/Page';
 import { Sheet } from '@/components/ui/Sheet';
 import { SectionLabel } from '@/components/ui/Text';
 import { useDevice } from '@/context/device';
