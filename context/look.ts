@@ -31,8 +31,8 @@ function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
 function tailwindFor(scheme: Scheme): TailwindFn {
   const colors: Record<string, string> = { ...paletteFor(scheme, BRAND_HUE), transparent: 'transparent' };
   for (const hue of Object.keys(HUES) as Hue[]) {
-    const { accent, accentInk, accentGlow } = paletteFor(scheme, hue);
-    Object.assign(colors, { [hue]: accent, [`${hue}Ink`]: accentInk, [`${hue}Glow`]: accentGlow });
+    const palette = paletteFor(scheme, hue);
+    for (const shade of ['', 'Ink', 'Glow', 'Wash'] as const) colors[hue + shade] = palette[`accent${shade}`];
   }
   const theme = { colors, fontFamily: { ...TYPEFACES, icon: ICON_FONT } };
   return create({ theme }, Platform.OS, Platform.constants?.reactNativeVersion);

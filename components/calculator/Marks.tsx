@@ -17,7 +17,7 @@ export function Marks({ marks }: { marks: string[] }): ReactNode {
             key={index}
             role="listitem"
             accessible
-            style={tw('min-w-24 rounded-lg bg-accent/10 px-2.5 py-1.5')}
+            style={tw('min-w-24 rounded-lg bg-accentWash px-2.5 py-1.5')}
           >
             <Text kind="badge" tone="accentInk">
               {`Item ${index + 1}`}

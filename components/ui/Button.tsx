@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 export const FILLS = {
   solid: { box: 'border border-accent bg-accent', tone: 'onAccent' },
-  soft: { box: 'border border-accent/20 bg-accent/10', tone: 'accentInk' },
+  soft: { box: 'border border-accent/20 bg-accentWash', tone: 'accentInk' },
   outline: { box: 'border border-outline bg-bar', tone: 'secondary' },
   plain: { box: '', tone: 'accentInk' },
 } as const satisfies Record<string, { box: string; tone: ColourRole }>;

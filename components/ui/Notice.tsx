@@ -8,10 +8,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const KINDS = {
-  info: { icon: 'information-circle-outline', tone: 'secondary' },
-  good: { icon: 'checkmark-circle-outline', tone: 'good' },
-  warning: { icon: 'warning-outline', tone: 'warning' },
-  danger: { icon: 'alert-circle-outline', tone: 'danger' },
+  info: { icon: 'information-circle-outline', tone: 'secondary', fill: 'bar' },
+  good: { icon: 'checkmark-circle-outline', tone: 'good', fill: 'goodWash' },
+  warning: { icon: 'warning-outline', tone: 'warning', fill: 'warningWash' },
+  danger: { icon: 'alert-circle-outline', tone: 'danger', fill: 'dangerWash' },
 } as const;
 
 export type Action = { label: string; onPress: () => void };
@@ -21,11 +21,11 @@ type Props = { kind?: keyof typeof KINDS; title?: string; children: string; acti
 /** A message that stays in the page for as long as it holds. */
 export function Notice({ kind = 'info', title, children, action }: Props): ReactNode {
   const { tw } = useLook();
-  const { icon, tone } = KINDS[kind];
+  const { icon, tone, fill } = KINDS[kind];
   return (
     <View
       aria-live="polite"
-      style={tw(`flex-row gap-2.5 rounded-2xl border border-${tone}/20 bg-${tone}/8 p-3`)}
+      style={tw(`flex-row gap-2.5 rounded-2xl border border-${tone}/20 bg-${fill} p-3`)}
     >
       <Icon name={icon} size={18} tone={tone} />
       <View style={tw('flex-1 items-start gap-0.5')}>

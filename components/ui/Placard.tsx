@@ -19,10 +19,10 @@ export function Placard({ icon, title, hint, action }: Props): ReactNode {
       alwaysBounceVertical={false}
       contentContainerStyle={tw('grow items-center justify-center gap-2 p-6')}
     >
-      <View style={tw('mb-2 h-21 w-21 items-center justify-center rounded-full bg-accent/8')}>
+      <View style={tw('mb-2 h-21 w-21 items-center justify-center rounded-full bg-accentGlow/16')}>
         <View
           style={tw(
-            'h-16 w-16 items-center justify-center rounded-full border border-accent/20 bg-accent/12',
+            'h-16 w-16 items-center justify-center rounded-full border border-accent/20 bg-accentWash',
           )}
         >
           <Icon name={icon} size={30} tone="accent" />

@@ -46,9 +46,23 @@ export type ColourRole =
   | 'accentGlow'
   | 'good'
   | 'warning'
-  | 'danger';
+  | 'danger'
+  | `${'accent' | 'good' | 'warning' | 'danger'}Wash`;
 
 export type Palette = Record<ColourRole, string>;
+
+const WASH_STRENGTH = 0.15;
+
+/** Opaque, because a translucent warm hue turns to mud on the cool page. */
+function washOf(scheme: Scheme, hue: Hue): string {
+  const channels = [1, 3, 5].map((at) => {
+    const [under, over] = [SURFACES[scheme].bar, HUES[hue].bright].map((hex) =>
+      parseInt(hex.slice(at, at + 2), 16),
+    );
+    return Math.round(under + (over - under) * WASH_STRENGTH);
+  });
+  return `rgb(${channels.join(',')})`;
+}
 
 export function paletteFor(scheme: Scheme, hue: Hue): Palette {
   const [fill, text] = scheme === 'light' ? (['solid', 'ink'] as const) : (['bright', 'pale'] as const);
@@ -58,8 +72,12 @@ export function paletteFor(scheme: Scheme, hue: Hue): Palette {
     accent: HUES[hue][fill],
     accentInk: HUES[hue][text],
     accentGlow: HUES[hue].bright,
+    accentWash: washOf(scheme, hue),
     good: HUES.green[text],
+    goodWash: washOf(scheme, 'green'),
     warning: HUES.amber[text],
+    warningWash: washOf(scheme, 'amber'),
     danger: HUES.red[text],
+    dangerWash: washOf(scheme, 'red'),
   };
 }

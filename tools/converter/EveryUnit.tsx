@@ -24,7 +24,7 @@ type CellProps = { unit: Unit; number: string | null; isResult: boolean };
 function Cell({ unit: { name, symbol }, number, isResult }: CellProps): ReactNode {
   const { tw } = useLook();
   const copy = useCopy();
-  const fill = isResult ? 'border-accent/40 bg-accent/10' : 'border-outline bg-card';
+  const fill = isResult ? 'border-accent/40 bg-accentWash' : 'border-outline bg-card';
   const kind = number && number.length > ROOMY_LENGTH ? 'strong' : 'heading';
   return (
     <Tappable

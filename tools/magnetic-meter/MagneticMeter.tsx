@@ -42,7 +42,9 @@ function Meaning({ field, display }: { field: Field; display: Display }): ReactN
     <Verdict words={words ?? 'Waiting for the sensor'}>
       <View
         testID="axes"
-        style={tw('mt-1.5 flex-row justify-center self-stretch rounded-2xl bg-accent/10 px-1 py-1.5')}
+        style={tw(
+          'mt-1.5 flex-row justify-center self-stretch rounded-2xl border border-accent/20 bg-accentWash px-1 py-[5px]',
+        )}
       >
         {words === null ? (
           <Text kind="strong" tone="accentInk" centred style={tw('flex-1')}>
