@@ -25,8 +25,14 @@ type Props = {
   currentStep: number;
   /** Null until something has been measured. */
   outcome: CalibrationOutcome | null;
+  /** The children place the `Outcome` themselves, where the usual place would hide their work. */
+  placesOutcome?: boolean;
   children: ReactNode;
 };
+
+export function Outcome({ outcome }: { outcome: CalibrationOutcome }): ReactNode {
+  return <Notice kind={outcome.kind === 'found' ? 'good' : 'warning'}>{outcome.message}</Notice>;
+}
 
 /** The frame of every calibration: steps, the tool's own controls, what was found, then Reset and Save. */
 export function GuidedCalibration({
@@ -35,6 +41,7 @@ export function GuidedCalibration({
   steps,
   currentStep,
   outcome,
+  placesOutcome,
   children,
 }: Props): ReactNode {
   const { tw } = useLook();
@@ -56,8 +63,8 @@ export function GuidedCalibration({
         <Steps steps={steps} current={currentStep} />
         {children}
       </PageBody>
-      <View style={tw(COLUMN, 'gap-3 px-4 pb-4 pt-2')}>
-        {outcome && <Notice kind={found ? 'good' : 'warning'}>{outcome.message}</Notice>}
+      <View style={tw(COLUMN, 'gap-3 border-t border-outline px-4 py-3')}>
+        {outcome && !placesOutcome && <Outcome outcome={outcome} />}
         <View style={tw('flex-row gap-2')}>
           <Button
             label="Reset"

@@ -101,3 +101,11 @@ test('the ruler is calibrated by a typed length, then by a bank card', async ({ 
   await expect(page.getByTestId('readout')).toBeVisible();
   await expect.poll(pointsApart).toBeCloseTo(50 * 6, 0);
 });
+
+test('on a small phone, the calibration’s result leaves marker B in sight', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await phone.open('/calibrate/ruler');
+  await slide(page, 'B', 20);
+  await expect(page.getByText(/Taken as the short edge/)).toBeInViewport({ ratio: 1 });
+  await expect(marker(page, 'B')).toBeInViewport({ ratio: 0.99 });
+});

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useMovable } from '@/components/drag/useMovable';
-import { GuidedCalibration } from '@/components/tool/GuidedCalibration';
+import { GuidedCalibration, Outcome } from '@/components/tool/GuidedCalibration';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segments } from '@/components/ui/Segments';
 import { useLook } from '@/context/look';
@@ -58,30 +58,33 @@ export function RulerCalibration(): ReactNode {
     return calibrateRuler(comparison, screen, corrections, mark);
   }
 
+  const outcome = findOutcome();
+
   return (
     <GuidedCalibration
       storedAs="ruler"
       steps={STEPS[method]}
       currentStep={(method === 'card' ? placed : typed.kind === 'value') ? 1 : 0}
-      outcome={findOutcome()}
+      outcome={outcome}
+      placesOutcome
     >
       <View style={tw('-ml-4 flex-row gap-3')}>
         <Blade rule={rule} markers={markers} />
         <View style={tw('max-w-80 flex-1 gap-3')}>
           {/* Beside the rule, as above it a small phone would have no room for the card. */}
           <Segments label="Reference" options={METHODS} value={method} onChange={setMethod} />
+          <MarkerNudgers rule={rule} markers={markers} />
           {method === 'typed' && (
             <NumberField
               label="True length"
               suffix={unit}
-              hint="The longer, the better"
+              hint={outcome ? undefined : 'The longer, the better'}
               value={text}
               amount={typed}
               onChangeText={setText}
             />
           )}
-          <MarkerNudgers rule={rule} markers={markers} />
-          {method === 'card' && <BankCard />}
+          {outcome ? <Outcome outcome={outcome} /> : method === 'card' && <BankCard />}
         </View>
       </View>
     </GuidedCalibration>
