@@ -17,6 +17,8 @@ import { watchForSteady } from '@/lib/level/steady';
 import { LEVEL_CALIBRATION } from '@/lib/level/tilt';
 import type { Vector } from '@/lib/vector';
 
+import { RestingPhone } from './RestingPhone';
+
 const METHODS = [
   { value: 'level', label: 'Level surface' },
   { value: 'turn', label: 'Any surface' },
@@ -95,6 +97,7 @@ export function LevelCalibration(): ReactNode {
       currentStep={positions.length}
       outcome={problem ? { kind: 'refused', message: problem } : found}
     >
+      <RestingPhone spins={method === 'turn'} />
       {isMeasuring ? (
         <Measuring onDone={take} />
       ) : (

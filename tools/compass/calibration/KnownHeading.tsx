@@ -44,7 +44,6 @@ export function KnownHeading({ methods }: { methods: ReactNode }): ReactNode {
       />
       <Button
         label="Measure"
-        size="big"
         fill={outcome?.kind === 'found' ? 'soft' : 'solid'}
         disabled={!hasHeading}
         onPress={() => hasHeading && setOutcome(offsetFrom(live.getState(), amount.value - north.shift))}
