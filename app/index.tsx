@@ -21,7 +21,7 @@ export default function HomeRoute(): ReactNode {
         <SearchField
           testID="search"
           label="Search tools or convert units"
-          placeholder="Search tools, or try 5 ft to cm"
+          placeholder="Search, or try 5 ft to cm"
           value={query}
           onChangeText={setQuery}
         />

@@ -59,8 +59,8 @@ export function Result({ mode, outcome }: { mode: Mode; outcome: Outcome }): Rea
           )}
         </View>
         {(isStacked || !isLong) && (
-          <View style={tw(!isStacked && '-mr-1 -mt-6')}>
-            <Sketch diagram={mode.diagram} />
+          <View style={tw(isStacked ? 'items-center' : '-mr-1 -mt-6')}>
+            <Sketch diagram={mode.diagram} scale={isStacked ? 1.4 : 1} />
           </View>
         )}
       </View>

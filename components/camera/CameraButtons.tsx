@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { useHardware } from '@/context/device';
 import { useLook } from '@/context/look';
+import { useWidthForText } from '@/hooks/useFontScale';
 
 import type { Camera } from './useCamera';
 
@@ -51,12 +52,13 @@ export function TorchSwitch(props: SwitchProps): ReactNode {
 }
 
 /** A camera tool's main action. `children` are the switches beside it. */
-export function ShutterRow({ children, ...action }: ButtonProps & { children?: ReactNode }): ReactNode {
+export function ShutterRow({ children, icon, ...action }: ButtonProps & { children?: ReactNode }): ReactNode {
   const { tw } = useLook();
+  const hasRoomForIcon = useWidthForText() >= 280;
   return (
     <View style={tw('flex-row gap-2')}>
       {children}
-      <Button size="big" style={tw('flex-1 px-3')} {...action} />
+      <Button size="big" icon={hasRoomForIcon ? icon : undefined} style={tw('flex-1 px-3')} {...action} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ export function Hint({ children }: { children: string }): ReactNode {
   const { tw } = useLook();
   return (
     <View style={tw('pointer-events-none m-2.5 self-center rounded-2xl bg-black/70 px-3 py-1')}>
-      <Text kind="small" tone="white" centred>
+      <Text kind="small" tone="white" centred maxFontSizeMultiplier={1.3}>
         {children}
       </Text>
     </View>

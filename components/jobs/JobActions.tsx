@@ -39,7 +39,7 @@ export function JobActions({ job }: { job: Job }): ReactNode {
           onChange={(isOn) => void jobs.update((all) => withCurrent(all, isOn ? job.id : null))}
         />
       </RowGroup>
-      <View style={tw('flex-row items-center gap-2')}>
+      <View style={tw('flex-row flex-wrap items-center justify-end gap-2')}>
         <Button
           label="Choose entries"
           disabled={!hasEntries}
@@ -47,16 +47,18 @@ export function JobActions({ job }: { job: Job }): ReactNode {
           icon="checkmark-circle-outline"
           fill="outline"
           size="small"
-          style={tw('flex-1')}
+          style={tw('grow')}
         />
-        <IconButton round label="Rename" icon="pencil-outline" onPress={() => setAsking('name')} />
-        <IconButton
-          round
-          label="Delete job"
-          icon="trash-outline"
-          tone="danger"
-          onPress={() => setAsking('delete')}
-        />
+        <View style={tw('flex-row gap-2')}>
+          <IconButton round label="Rename" icon="pencil-outline" onPress={() => setAsking('name')} />
+          <IconButton
+            round
+            label="Delete job"
+            icon="trash-outline"
+            tone="danger"
+            onPress={() => setAsking('delete')}
+          />
+        </View>
       </View>
       {asking === 'name' && <JobNameSheet job={job} onName={rename} onClose={stopAsking} />}
       {asking === 'delete' && (

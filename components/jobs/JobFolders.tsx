@@ -18,14 +18,14 @@ function Folder({ job, count }: { job: Job; count: number }): ReactNode {
       label={job.name}
       accessibilityHint={summary}
       style={tw(
-        'max-w-64 flex-row items-center gap-2.5 rounded-2xl border bg-card p-2.5 pr-4',
+        'max-w-76 flex-row items-center gap-2.5 rounded-2xl border bg-card p-2.5 pr-4',
         job.isCurrent ? 'border-accent' : 'border-outline',
       )}
       onPress={() => router.navigate(`/jobs/${job.id}`)}
     >
       <IconChip icon={job.isCurrent ? 'folder-open-outline' : 'folder-outline'} small />
       <View style={tw('shrink')}>
-        <Text kind="strong" numberOfLines={1}>
+        <Text kind="strong" numberOfLines={2}>
           {job.name}
         </Text>
         <Text kind="caption">{summary}</Text>

@@ -29,8 +29,8 @@ export function ToolHeader({ tool, onGuide, onSave }: Props): ReactNode {
         onPress={onGuide}
         style={tw('-mt-6 flex-row flex-wrap items-center gap-x-1 pt-6')}
       >
-        {tool.isEstimate && <Badge maxFontSizeMultiplier={1.5}>Estimate</Badge>}
-        <Text kind="badge" tone="quiet" maxFontSizeMultiplier={1.5}>
+        {tool.isEstimate && <Badge maxFontSizeMultiplier={1.3}>Estimate</Badge>}
+        <Text kind="badge" tone="quiet" maxFontSizeMultiplier={1.3}>
           <Icon name="help-circle-outline" size={13} tone="quiet" /> How to use
         </Text>
       </Tappable>

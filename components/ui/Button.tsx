@@ -33,7 +33,7 @@ export function Button({ icon, fill = 'solid', size = 'medium', style, ...rest }
   const { box, tone } = FILLS[fill];
   return (
     <Tappable
-      style={[tw('flex-row items-center justify-center py-1', box, SIZES[size].box), style]}
+      style={[tw('max-w-full flex-row items-center justify-center py-1', box, SIZES[size].box), style]}
       {...rest}
     >
       {icon && <Icon name={icon} size={SIZES[size].icon} tone={tone} />}

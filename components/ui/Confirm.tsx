@@ -26,21 +26,26 @@ export function Confirm({ title, message, action, destructive, onConfirm, onClos
     <Overlay label={title} motion="fade" onClose={onClose}>
       {(close) => (
         <View style={tw('pointer-events-box-none flex-1 items-center justify-center px-6 py-16')}>
-          <ScrollView
-            style={tw('w-full max-w-96 grow-0 rounded-3xl border border-outline bg-card')}
-            contentContainerStyle={tw('gap-2 p-6')}
-          >
-            <Text kind="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            <Text>{message}</Text>
-            <View style={tw('mt-3 flex-row flex-wrap gap-2')}>
+          <View style={tw('w-full max-w-96 shrink gap-5 rounded-3xl border border-outline bg-card py-6')}>
+            <ScrollView
+              tabIndex={0}
+              persistentScrollbar
+              alwaysBounceVertical={false}
+              style={tw('grow-0')}
+              contentContainerStyle={tw('gap-2 px-6')}
+            >
+              <Text kind="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              <Text>{message}</Text>
+            </ScrollView>
+            <View style={tw('flex-row flex-wrap gap-2 px-6')}>
               <Button label="Cancel" fill="outline" style={tw('grow')} onPress={() => close()} />
               <Tinted hue={destructive ? 'red' : undefined}>
                 <Button label={action} style={tw('grow')} onPress={() => close(onConfirm)} />
               </Tinted>
             </View>
-          </ScrollView>
+          </View>
         </View>
       )}
     </Overlay>

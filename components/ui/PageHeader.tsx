@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLook } from '@/context/look';
+import { useWidthForText } from '@/hooks/useFontScale';
 
 import { IconButton } from './Button';
 import { COLUMN } from './column';
@@ -16,15 +17,16 @@ export function goBack(otherwise: Href = '/'): void {
 
 export function PageTitle({ children }: { children: string }): ReactNode {
   const { tw } = useLook();
+  const hasRoomForDot = useWidthForText() >= 350;
   return (
     <View style={tw('flex-row items-center gap-1.5')}>
-      <View style={tw('h-2.5 w-2.5 rounded-full bg-accent')} />
+      {hasRoomForDot && <View style={tw('h-2.5 w-2.5 rounded-full bg-accent')} />}
       <Text
         kind="title"
         role="heading"
         aria-level={1}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={tw('shrink')}
       >
         {children}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useLook } from '@/context/look';
+import { useWidthForText } from '@/hooks/useFontScale';
 
 import { Icon } from './Icon';
 import { IconChip } from './IconChip';
@@ -27,9 +28,10 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 /** `children` sit at the right-hand end. */
 export function Row({ title, hint, icon, danger, children }: RowProps & { children?: ReactNode }): ReactNode {
   const { tw } = useLook();
+  const hasRoomForIcon = useWidthForText() >= 220;
   return (
     <View style={tw('min-h-14 flex-row items-center gap-3 px-3 py-2.5')}>
-      {icon && <IconChip icon={icon} small />}
+      {icon && hasRoomForIcon && <IconChip icon={icon} small />}
       <View style={tw('flex-1')}>
         <Text kind="strong" tone={danger ? 'danger' : undefined}>
           {title}

@@ -33,12 +33,12 @@ export function Segments<Value extends string | number>({
             label={option.label}
             onPress={() => onChange(option.value)}
             style={tw(
-              'grow flex-row items-center justify-center gap-1.5 rounded-full px-3',
+              'grow flex-row items-center justify-center gap-1.5 rounded-full px-2.5',
               isChosen && 'bg-accent',
             )}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <Text kind="strong" tone={tone}>
+            <Text kind="strong" tone={tone} maxFontSizeMultiplier={1.5}>
               {option.label}
             </Text>
           </Tappable>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { PageBody } from '@/components/ui/Page';
 import { Stage } from '@/components/ui/Stage';
 import { useCalibration } from '@/hooks/useCalibration';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useSaveButton } from '@/hooks/useSaveButton';
 import { formatBearing } from '@/lib/bearing';
 import { calibratedDetail, detailsFrom } from '@/lib/records/entry';
@@ -16,6 +17,7 @@ export function Compass(): ReactNode {
   const compass = useCompass();
   const { isCalibrated } = useCalibration('compass');
   const { live, north, locked } = compass;
+  const smallestDial = 220 * Math.min(useFontScale(), 1.3);
 
   useSaveButton(() => {
     const reading = live.getState();
@@ -39,7 +41,7 @@ export function Compass(): ReactNode {
   return (
     <PageBody>
       <HeadingReadout compass={compass} />
-      <Stage minHeight={220}>
+      <Stage minHeight={smallestDial}>
         {({ width, height }) => <Dial size={Math.min(width, height, 560)} compass={compass} />}
       </Stage>
       <Figures compass={compass} />

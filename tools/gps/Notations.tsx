@@ -7,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useCopy } from '@/hooks/useCopy';
+import { useFontScale } from '@/hooks/useFontScale';
 import { gridReferencesOf } from '@/lib/geo/grid';
 import { formatDms } from '@/lib/geo/place';
 import type { Signal } from '@/lib/geo/signal';
@@ -17,6 +18,7 @@ type RowProps = { name: string; text: string | null | undefined; otherwise: stri
 function Notation({ name, text, otherwise }: RowProps): ReactNode {
   const { tw } = useLook();
   const copy = useCopy();
+  const nameWidth = 44 * useFontScale();
   return (
     <Tappable
       label={`${name} ${text ?? otherwise}`}
@@ -24,7 +26,7 @@ function Notation({ name, text, otherwise }: RowProps): ReactNode {
       style={tw('flex-row items-center gap-2 px-3 py-2')}
       onPress={() => text && copy(text)}
     >
-      <Text kind="label" style={tw('min-w-11')}>
+      <Text kind="label" style={{ minWidth: nameWidth }}>
         {name}
       </Text>
       <Text

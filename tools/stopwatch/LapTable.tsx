@@ -26,7 +26,11 @@ const LapLine = memo(function LapLine({ number, lapMs, totalMs, rank }: Lap): Re
         <Text kind="strong" tone="secondary" tabular maxFontSizeMultiplier={1.2}>
           {number}
         </Text>
-        {rank !== null && <Badge tone={RANK_TONES[rank]}>{rank}</Badge>}
+        {rank !== null && (
+          <Badge tone={RANK_TONES[rank]} maxFontSizeMultiplier={1.2}>
+            {rank}
+          </Badge>
+        )}
       </View>
       <Text {...time} tone={rank ? RANK_TONES[rank] : 'ink'}>
         {formatElapsed(lapMs, decimalMark)}
