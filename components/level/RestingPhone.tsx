@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
+import { Stage } from '@/components/ui/Stage';
 import { useLook } from '@/context/look';
 
+const SMALLEST = 56;
+const WIDEST = 420;
 const TABLE = { x: -80, y: -80, width: 160, height: 160, rx: 14 };
 const BODY = { x: -25, y: -48, width: 50, height: 96, rx: 9 };
 const TURN_ARROWS =
@@ -14,31 +16,35 @@ const lyingAt = (height: number): string => `translate(0 ${-height}) scale(1 0.5
 
 /** Shows how the phone lies to be calibrated, and whether it is to be spun round. */
 export function RestingPhone({ spins }: { spins: boolean }): ReactNode {
-  const { tw, colours } = useLook();
+  const { colours } = useLook();
   return (
-    <View style={tw('min-h-24 w-full max-w-96 flex-1 self-center')}>
-      <Svg aria-hidden width="100%" height="100%" viewBox="-115 -64 230 136" style={tw('absolute')}>
-        <Rect {...TABLE} transform={lyingAt(-7)} fill={colours.accentGlow} />
-        <G transform={lyingAt(0)}>
-          <Rect {...TABLE} fill={colours.accentWash} stroke={colours.accentGlow} />
-          {spins && (
-            <Path
-              d={TURN_ARROWS}
-              fill="none"
-              stroke={colours.accent}
-              strokeWidth={3.5}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          )}
-          <Rect {...BODY} fill={colours.quiet} stroke={colours.quiet} strokeWidth={3} />
-        </G>
-        <G transform={lyingAt(4)}>
-          <Rect {...BODY} fill={colours.card} stroke={colours.ink} strokeWidth={3} />
-          <Circle r={15} fill="none" stroke={colours.accent} strokeWidth={2} />
-          <Circle r={7} fill={colours.accentGlow} />
-        </G>
-      </Svg>
-    </View>
+    <Stage minHeight={0}>
+      {({ width, height }) =>
+        height >= SMALLEST && (
+          <Svg aria-hidden width={Math.min(width, WIDEST)} height={height} viewBox="-115 -64 230 136">
+            <Rect {...TABLE} transform={lyingAt(-7)} fill={colours.accentGlow} />
+            <G transform={lyingAt(0)}>
+              <Rect {...TABLE} fill={colours.accentWash} stroke={colours.accentGlow} />
+              {spins && (
+                <Path
+                  d={TURN_ARROWS}
+                  fill="none"
+                  stroke={colours.accent}
+                  strokeWidth={3.5}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                />
+              )}
+              <Rect {...BODY} fill={colours.quiet} stroke={colours.quiet} strokeWidth={3} />
+            </G>
+            <G transform={lyingAt(4)}>
+              <Rect {...BODY} fill={colours.card} stroke={colours.ink} strokeWidth={3} />
+              <Circle r={15} fill="none" stroke={colours.accent} strokeWidth={2} />
+              <Circle r={7} fill={colours.accentGlow} />
+            </G>
+          </Svg>
+        )
+      }
+    </Stage>
   );
 }

@@ -31,7 +31,11 @@ type Props = {
 };
 
 export function Outcome({ outcome }: { outcome: CalibrationOutcome }): ReactNode {
-  return <Notice kind={outcome.kind === 'found' ? 'good' : 'warning'}>{outcome.message}</Notice>;
+  return (
+    <Notice kind={outcome.kind === 'found' ? 'good' : 'warning'} maxFontSizeMultiplier={1.4}>
+      {outcome.message}
+    </Notice>
+  );
 }
 
 /** The frame of every calibration: steps, the tool's own controls, what was found, then Reset and Save. */

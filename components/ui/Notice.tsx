@@ -5,7 +5,7 @@ import { useLook } from '@/context/look';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 const KINDS = {
   info: { icon: 'information-circle-outline', tone: 'secondary', fill: 'bar' },
@@ -16,10 +16,15 @@ const KINDS = {
 
 export type Action = { label: string; onPress: () => void };
 
-type Props = { kind?: keyof typeof KINDS; title?: string; children: string; action?: Action };
+type Props = Pick<TextProps, 'maxFontSizeMultiplier'> & {
+  kind?: keyof typeof KINDS;
+  title?: string;
+  children: string;
+  action?: Action;
+};
 
 /** A message that stays in the page for as long as it holds. */
-export function Notice({ kind = 'info', title, children, action }: Props): ReactNode {
+export function Notice({ kind = 'info', title, children, action, ...text }: Props): ReactNode {
   const { tw } = useLook();
   const { icon, tone, fill } = KINDS[kind];
   return (
@@ -34,7 +39,9 @@ export function Notice({ kind = 'info', title, children, action }: Props): React
             {title}
           </Text>
         )}
-        <Text kind="small">{children}</Text>
+        <Text kind="small" {...text}>
+          {children}
+        </Text>
         {action && <Button size="small" fill="outline" style={tw('mt-2')} {...action} />}
       </View>
     </View>

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useMovable } from '@/components/drag/useMovable';
 import { GuidedCalibration, Outcome } from '@/components/tool/GuidedCalibration';
+import { useKeyTarget } from '@/components/ui/ExtraKeys';
 import { NumberField } from '@/components/ui/NumberField';
 import { Segments } from '@/components/ui/Segments';
 import { useLook } from '@/context/look';
@@ -59,6 +61,8 @@ export function RulerCalibration(): ReactNode {
   }
 
   const outcome = findOutcome();
+  // Under the rule the outcome would hide marker B, but beside it the keyboard would hide the outcome.
+  const isTyping = useStore(useKeyTarget(), Boolean);
 
   return (
     <GuidedCalibration
@@ -66,25 +70,25 @@ export function RulerCalibration(): ReactNode {
       steps={STEPS[method]}
       currentStep={(method === 'card' ? placed : typed.kind === 'value') ? 1 : 0}
       outcome={outcome}
-      placesOutcome
+      placesOutcome={!isTyping}
     >
       <View style={tw('-ml-4 flex-row gap-3')}>
         <Blade rule={rule} markers={markers} />
         <View style={tw('max-w-80 flex-1 gap-3')}>
           {/* Beside the rule, as above it a small phone would have no room for the card. */}
           <Segments label="Reference" options={METHODS} value={method} onChange={setMethod} />
-          <MarkerNudgers rule={rule} markers={markers} />
           {method === 'typed' && (
             <NumberField
               label="True length"
               suffix={unit}
-              hint={outcome ? undefined : 'The longer, the better'}
+              hint={text === '' ? 'The longer, the better' : undefined}
               value={text}
               amount={typed}
               onChangeText={setText}
             />
           )}
-          {outcome ? <Outcome outcome={outcome} /> : method === 'card' && <BankCard />}
+          <MarkerNudgers rule={rule} markers={markers} />
+          {outcome && !isTyping ? <Outcome outcome={outcome} /> : method === 'card' && <BankCard />}
         </View>
       </View>
     </GuidedCalibration>
