@@ -78,7 +78,7 @@ export function Trace(props: MeterProps): ReactNode {
   // A small phone's room goes to the gauge. On a tall one the gauge is as wide as it can be, so this grows.
   const height = clamp(useWindowDimensions().height / 2 - 236, 84, 220);
   return (
-    <View style={[tw('rounded-2xl border border-outline bg-card px-3 pb-1.5 pt-2'), { height }]}>
+    <View style={[tw('gap-0.5 rounded-2xl border border-outline bg-card px-3 pb-1.5 pt-2'), { height }]}>
       <Text kind="label" maxFontSizeMultiplier={1.3}>{`Last ${TRACE_SECONDS} seconds`}</Text>
       <Stage minHeight={48}>{(size) => <Plot {...props} {...size} />}</Stage>
     </View>

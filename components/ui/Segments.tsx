@@ -38,7 +38,7 @@ export function Segments<Value extends string | number>({
             )}
           >
             {option.icon && <Icon name={option.icon} size={16} tone={tone} />}
-            <Text kind="strong" tone={tone} maxFontSizeMultiplier={1.5}>
+            <Text kind="strong" tone={tone} maxFontSizeMultiplier={1.4}>
               {option.label}
             </Text>
           </Tappable>

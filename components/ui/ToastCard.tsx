@@ -35,7 +35,7 @@ function Contents({ toast: { message, isFailure, action }, at }: Props): ReactNo
   const button = action && (
     <Tappable
       label={action.label}
-      style={tw('justify-center', isNarrow ? 'flex-1 pl-3 pr-1' : 'px-3.5')}
+      style={tw('justify-center', isNarrow ? 'flex-1 py-1 pl-3 pr-1' : 'px-3.5')}
       onPress={() => {
         dismiss();
         action.run();
