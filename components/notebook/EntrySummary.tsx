@@ -33,7 +33,7 @@ export function EntrySummary({ entry, children }: { entry: NotebookEntry; childr
         <IconChip icon={tool.icon} />
       </Tinted>
       <View style={tw('flex-1 gap-0.5')}>
-        <Text kind="heading" numberOfLines={2}>
+        <Text kind="heading" numberOfLines={3}>
           {equivalent ?? entry.headline}
           {equivalent !== null && <Text inline kind="small" tone="quiet">{`  ${entry.headline}`}</Text>}
         </Text>
