@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { CATALOGUE } from '@/constants/catalogue';
 
-import { expect, test } from './harness';
+import { button, CONTROLS, expect, test } from './harness';
 
 const ROUTES = [
   '/',
@@ -12,8 +12,6 @@ const ROUTES = [
   ...CATALOGUE.map(({ id }) => `/tools/${id}`),
   ...CATALOGUE.filter(({ calibratable }) => calibratable).map(({ id }) => `/calibrate/${id}`),
 ];
-const CONTROLS =
-  'button, input, textarea, [role=button], [role=radio], [role=switch], [role=checkbox], [role=slider]';
 const METRIC_FIGURE = /\d ?(mm|cm|m|km|km\/h|m²|m³|L|kg|lx)(?![\w/])/;
 
 test('Acceptance 1: offline operation', async ({ page, context, phone }) => {
@@ -26,7 +24,7 @@ test('Acceptance 1: offline operation', async ({ page, context, phone }) => {
     const inHeader = ['Back', 'How to use', 'Star', calibratable, saves].filter(Boolean).length;
     await expect(page.getByRole('main').locator(CONTROLS).nth(inHeader)).toBeVisible();
     await expect(page.getByRole('main')).not.toContainText(/has stopped|Not supported/);
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await button(page, 'Back').click();
     await expect.poll(phone.inUse).toEqual([]);
   }
 });
@@ -97,7 +95,7 @@ test.describe('on a US phone', () => {
       await page.getByTestId(`tile-${id}`).click();
       await expect(page.getByRole('main')).toContainText(unit, { useInnerText: true });
       await expect(page.getByRole('main')).not.toContainText(METRIC_FIGURE, { useInnerText: true });
-      await page.getByRole('button', { name: 'Back', exact: true }).click();
+      await button(page, 'Back').click();
     }
   });
 });

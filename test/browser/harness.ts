@@ -115,6 +115,9 @@ export const test = base.extend<{ phone: Phone; problems: string[] }>({
   ],
 });
 
+export const CONTROLS =
+  'button, input, textarea, [role=button], [role=radio], [role=switch], [role=checkbox], [role=slider]';
+
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
 export { expect };

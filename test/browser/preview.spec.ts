@@ -22,6 +22,12 @@ test.describe('in a wide window', () => {
     await expect(page.getByRole('switch', { name: 'Magnetometer' })).not.toBeChecked();
   });
 
+  test('the panel enlarges the app’s text', async ({ page, phone }) => {
+    await phone.open('/settings', LIVE);
+    await page.getByRole('button', { name: '200%' }).click();
+    await expect(page.frameLocator('iframe').getByText('Haptics')).toHaveCSS('font-size', '28px');
+  });
+
   test('the pose and then a recording drive the level', async ({ page, phone }) => {
     await phone.open('/tools/surface-level', LIVE);
     const readout = page.frameLocator('iframe').getByTestId('readout');
