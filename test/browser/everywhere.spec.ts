@@ -12,7 +12,8 @@ const ROUTES = [
   ...CATALOGUE.map(({ id }) => `/tools/${id}`),
   ...CATALOGUE.filter(({ calibratable }) => calibratable).map(({ id }) => `/calibrate/${id}`),
 ];
-const METRIC_FIGURE = /\d ?(mm|cm|m|km|km\/h|m²|m³|L|kg|lx)(?![\w/])/;
+/** A fix's accuracy stays in metres, with feet beside it. */
+const METRIC_FIGURE = /\d ?(mm|cm|m|km|km\/h|m²|m³|L|kg|lx)(?![\w/]| \(\d+\sft\))/;
 
 test('Acceptance 1: offline operation', async ({ page, context, phone }) => {
   test.slow();
@@ -86,7 +87,7 @@ test.describe('on a US phone', () => {
       'light-meter': /\d fc/,
       materials: /\bft\b/,
       maths: /\b(in|ft)\b/,
-      gps: /mph/,
+      gps: /\d ft.*mph/s,
       altimeter: /inHg/,
       map: /\d (ft|mi)/,
     };
