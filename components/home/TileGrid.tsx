@@ -9,9 +9,9 @@ import { useWidthForText } from '@/hooks/useFontScale';
 import { Tile } from './Tile';
 
 /** Tiles to a row. */
-export function useColumns(): number {
+export function useColumns(widthForTwo = 250): number {
   const width = useWidthForText();
-  return 1 + [250, 768, 1024].filter((from) => width >= from).length;
+  return 1 + [widthForTwo, 768, 1024].filter((from) => width >= from).length;
 }
 
 export function TileGrid({ title, tools }: { title: string; tools: readonly Tool[] }): ReactNode {

@@ -18,6 +18,8 @@ import { outcomeOf } from './outcome';
 const DIGITS = 7;
 /** Longer numbers are set smaller, to stay on one line on a small phone. */
 const ROOMY_LENGTH = 11;
+/** In less, a long number would wrap and read as two. */
+const WIDTH_FOR_TWO = 320;
 
 type CellProps = { unit: Unit; number: string | null; isResult: boolean };
 
@@ -45,7 +47,7 @@ function Cell({ unit: { name, symbol }, number, isResult }: CellProps): ReactNod
 export function EveryUnit({ request }: { request: Request }): ReactNode {
   const { tw } = useLook();
   const { mark } = useNumbers();
-  const slot = tw(`w-[${(100 / useColumns()).toFixed(2)}%] p-1`);
+  const slot = tw(`w-[${(100 / useColumns(WIDTH_FOR_TWO)).toFixed(2)}%] p-1`);
   const { amount } = outcomeOf(request, mark);
 
   function numberIn({ id }: Unit): string | null {
