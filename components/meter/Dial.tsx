@@ -53,7 +53,8 @@ export function Dial({ radius, scale }: { radius: number; scale: Scale }): React
           <Stop offset={1} stopColor={colours.accent} />
         </LinearGradient>
       </Defs>
-      <Path d={face(radius - 1)} fill={colours.card} stroke={colours.outline} />
+      {/* The light meter's camera is aimed through the face. */}
+      <Path d={face(radius - 1)} fill={colours.card} fillOpacity={0.82} stroke={colours.outline} />
       <Path
         d={arc(END_DEG, radius - 14)}
         fill="none"
