@@ -4,7 +4,7 @@ import type { Style, TailwindFn } from 'twrnc';
 import { create } from 'twrnc/create';
 
 import { BRAND_HUE, HUES, type Hue } from '@/constants/colours/accents';
-import { paletteFor, type Palette, type Scheme } from '@/constants/colours/palette';
+import { paletteFor, shadesOf, type Palette, type Scheme } from '@/constants/colours/palette';
 import { ICON_FONT, TYPEFACES } from '@/constants/typography';
 
 import { createRequiredContext } from './required';
@@ -31,8 +31,8 @@ function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
 function tailwindFor(scheme: Scheme): TailwindFn {
   const colors: Record<string, string> = { ...paletteFor(scheme, BRAND_HUE), transparent: 'transparent' };
   for (const hue of Object.keys(HUES) as Hue[]) {
-    const palette = paletteFor(scheme, hue);
-    for (const shade of ['', 'Ink', 'Glow', 'Wash'] as const) colors[hue + shade] = palette[`accent${shade}`];
+    const { fill, ink, glow, wash } = shadesOf(scheme, hue);
+    Object.assign(colors, { [hue]: fill, [`${hue}Ink`]: ink, [`${hue}Glow`]: glow, [`${hue}Wash`]: wash });
   }
   const theme = { colors, fontFamily: { ...TYPEFACES, icon: ICON_FONT } };
   return create({ theme }, Platform.OS, Platform.constants?.reactNativeVersion);

@@ -64,20 +64,28 @@ function washOf(scheme: Scheme, hue: Hue): string {
   return `rgb(${channels.join(',')})`;
 }
 
+export function shadesOf(scheme: Scheme, hue: Hue): Record<'fill' | 'ink' | 'glow' | 'wash', string> {
+  const { solid, ink, bright, pale } = HUES[hue];
+  const fillAndInk = scheme === 'light' ? { fill: solid, ink } : { fill: bright, ink: pale };
+  return { ...fillAndInk, glow: bright, wash: washOf(scheme, hue) };
+}
+
 export function paletteFor(scheme: Scheme, hue: Hue): Palette {
-  const [fill, text] = scheme === 'light' ? (['solid', 'ink'] as const) : (['bright', 'pale'] as const);
+  const [accent, good, warning, danger] = ([hue, 'green', 'amber', 'red'] as const).map((each) =>
+    shadesOf(scheme, each),
+  );
   return {
     ...FIXED_COLOURS,
     ...SURFACES[scheme],
-    accent: HUES[hue][fill],
-    accentInk: HUES[hue][text],
-    accentGlow: HUES[hue].bright,
-    accentWash: washOf(scheme, hue),
-    good: HUES.green[text],
-    goodWash: washOf(scheme, 'green'),
-    warning: HUES.amber[text],
-    warningWash: washOf(scheme, 'amber'),
-    danger: HUES.red[text],
-    dangerWash: washOf(scheme, 'red'),
+    accent: accent.fill,
+    accentInk: accent.ink,
+    accentGlow: accent.glow,
+    accentWash: accent.wash,
+    good: good.ink,
+    goodWash: good.wash,
+    warning: warning.ink,
+    warningWash: warning.wash,
+    danger: danger.ink,
+    dangerWash: danger.wash,
   };
 }
