@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import type { NavigationProp } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,11 +18,13 @@ type Props = { tool: Tool };
 
 function TileButton({ tool, style, children, ...rest }: Props & Omit<TappableProps, 'label'>): ReactNode {
   const { tw } = useLook();
+  // The router would queue and parse a link first, which adds a tenth to the wait.
+  const navigation = useNavigation<NavigationProp<{ 'tools/[id]': Pick<Tool, 'id'> }>>();
   const { available } = availabilityOf(tool, useHardware());
   return (
     <Tappable
       label={available ? tool.name : `${tool.name}, ${UNSUPPORTED}`}
-      onPress={() => router.navigate(`/tools/${tool.id}`)}
+      onPress={() => navigation.navigate('tools/[id]', { id: tool.id })}
       style={[tw('grow rounded-2xl border border-outline', available && 'bg-card'), style]}
       {...rest}
     >

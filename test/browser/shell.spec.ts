@@ -82,7 +82,11 @@ test('a failed save says so, and is stored once there is room', async ({ page, p
 
 test('a double tap opens one screen', async ({ page, phone }) => {
   const doubleTap = (name) => button(page, name).evaluate((element) => [element.click(), element.click()]);
-  await phone.open('/tools/bubble-level');
+  await phone.open('/');
+  await doubleTap('Bubble level');
+  await expect(page).toHaveURL('/tools/bubble-level');
+  await button(page, 'Back').click();
+  await button(page, 'Bubble level').click();
   await doubleTap('Calibrate');
   await expect(button(page, 'Measure')).toBeVisible();
   await button(page, 'Back').click();
