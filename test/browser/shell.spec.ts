@@ -80,6 +80,11 @@ test('a failed save says so, and is stored once there is room', async ({ page, p
   await expect(page.getByTestId('entry')).toHaveCount(1);
 });
 
+test('the router’s debugging page is not shipped', async ({ page, phone }) => {
+  await phone.open('/_sitemap');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Not found');
+});
+
 test('a double tap opens one screen', async ({ page, phone }) => {
   const doubleTap = (name) => button(page, name).evaluate((element) => [element.click(), element.click()]);
   await phone.open('/');
