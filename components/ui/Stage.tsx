@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLook } from '@/context/look';
+import { useLatest } from '@/hooks/useLatest';
 
 export type Size = { width: number; height: number };
 
@@ -11,13 +12,21 @@ type Props = { minHeight?: number; children: (size: Size) => ReactNode };
 export function Stage({ minHeight = 180, children }: Props): ReactNode {
   const { tw } = useLook();
   const [size, setSize] = useState<Size | null>(null);
+  const view = useRef<View>(null);
+  const resize = useLatest((measured: Size) => {
+    const [width, height] = [measured.width, measured.height].map(Math.round);
+    // A covered screen measures as empty.
+    if (width > 0 && (width !== size?.width || height !== size.height)) setSize({ width, height });
+  });
+  // The layout event comes a frame late, which would show the screen without its instrument.
+  useLayoutEffect(() => {
+    if (view.current) resize({ width: view.current.offsetWidth, height: view.current.offsetHeight });
+  }, [resize]);
   return (
     <View
+      ref={view}
       style={[tw('flex-1'), { minHeight }]}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A covered screen measures as empty.
-        if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-      }}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
     >
       <View style={tw('absolute inset-0 items-center justify-center')}>{size && children(size)}</View>
     </View>
