@@ -10,7 +10,7 @@ import { pinchedZoom } from './zoom';
 
 export type ZoomProps = { camera: Camera; zoom: number; onZoom: (zoom: number) => void };
 
-/** An overlay for a viewfinder. It steps aside for a frozen picture, which has a zoom of its own. */
+/** An overlay for a running camera. It lets that start first, and a frozen picture has a zoom of its own. */
 export function PinchToZoom({ camera, zoom, onZoom }: ZoomProps): ReactNode {
   const { tw } = useLook();
   const startingZoom = useRef(zoom);
@@ -21,7 +21,7 @@ export function PinchToZoom({ camera, zoom, onZoom }: ZoomProps): ReactNode {
     const next = pinchedZoom(startingZoom.current, scale, camera.limits.maxZoom);
     if (next !== zoom) onZoom(next);
   });
-  if (camera.frozen) return null;
+  if (!camera.session || camera.frozen) return null;
   return (
     <GestureDetector gesture={Gesture.Pinch().runOnJS(true).onStart(start).onUpdate(spread)}>
       <View collapsable={false} style={tw('absolute inset-0')} />

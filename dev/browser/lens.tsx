@@ -7,7 +7,7 @@ import { paintView } from '../scene';
 import { openComputerMedia } from './media';
 
 const PHOTO_SIZE = { width: 1200, height: 1600 };
-const WEBCAM_FRAME_MS = 40;
+const FRAME_MS = 40;
 
 let webcam: HTMLVideoElement | null = null;
 
@@ -22,14 +22,17 @@ function View({ store }: { store: PhoneStore }): ReactNode {
   const lux = useStore(store, (state) => state.world.lux);
   const usesWebcam = useStore(store, (state) => state.computerMedia === 'on');
 
-  useEffect(() => void paint(canvas.current, store.getState()), [store, camera, picture, lux, usesWebcam]);
+  // Like a real camera, it shows a change in its next frame, and never holds up the app's own.
+  useEffect(() => {
+    setTimeout(() => void paint(canvas.current, store.getState()), FRAME_MS);
+  }, [store, camera, picture, lux, usesWebcam]);
 
   useEffect(() => {
     if (!usesWebcam) return;
     return openComputerMedia(store, { video: true }, (srcObject) => {
       webcam = Object.assign(document.createElement('video'), { muted: true, srcObject });
       void webcam.play();
-      const timer = setInterval(() => void paint(canvas.current, store.getState()), WEBCAM_FRAME_MS);
+      const timer = setInterval(() => void paint(canvas.current, store.getState()), FRAME_MS);
       return () => {
         clearInterval(timer);
         webcam = null;
