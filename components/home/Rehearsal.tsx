@@ -3,7 +3,7 @@ import { startTransition, Suspense, use, useCallback, useEffect, useState, type 
 import { useWhileActive } from '@/hooks/useWhileActive';
 
 /** The screen has been drawn by then, and no thumb has reached it. */
-const LULL_MS = 250;
+const LULL_MS = 100;
 const NEVER = new Promise<null>(() => {});
 
 const Suspend = (): ReactNode => use(NEVER);
