@@ -34,7 +34,7 @@ const onPlatform = (platform) => ({
     ],
   },
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['<rootDir>/device/**/*.test.ts', '<rootDir>/**/*.test.tsx'],
+  testMatch: ['<rootDir>/{dev,device}/**/*.test.ts', '<rootDir>/**/*.test.tsx'],
 });
 
 module.exports = {
@@ -45,7 +45,7 @@ module.exports = {
       ...shared,
       displayName: 'logic',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/device/', '<rootDir>/test/builds/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/(dev|device)/', '<rootDir>/test/builds/'],
     },
     { ...shared, displayName: 'builds', testMatch: ['<rootDir>/test/builds/*.test.ts'] },
     onPlatform('ios'),
