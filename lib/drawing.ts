@@ -2,6 +2,8 @@ import { toRadians } from './angles';
 
 export type Point = { x: number; y: number };
 
+export type Size = { width: number; height: number };
+
 /** Every `step` from `first` to `last`, both included. */
 export const steps = (first: number, last: number, step: number): number[] =>
   Array.from({ length: Math.floor((last - first) / step + 1e-9) + 1 }, (_, index) => first + index * step);

@@ -4,12 +4,12 @@ import Svg, { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 
 import { Numeral } from '@/components/ui/Numeral';
-import { Stage, type Size } from '@/components/ui/Stage';
+import { Stage } from '@/components/ui/Stage';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { clamp } from '@/lib/clamp';
-import { pathPoint, steps } from '@/lib/drawing';
+import { pathPoint, steps, type Size } from '@/lib/drawing';
 import { formatMark } from '@/lib/meter/display';
 import { TRACE_SECONDS, TRACE_SLOTS } from '@/lib/meter/log';
 import type { MeterProps } from '@/lib/meter/meter';

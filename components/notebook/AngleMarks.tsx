@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import type { Size } from '@/components/ui/Stage';
 import { useLook } from '@/context/look';
+import type { Size } from '@/lib/drawing';
 import type { PictureAngle } from '@/lib/records/entry';
 
 /** As shares of the picture's diagonal, so that the marks are enlarged with it. */

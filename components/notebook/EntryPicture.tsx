@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { useKeptPicture } from '@/components/picture/useKeptPicture';
 import { ZoomablePicture } from '@/components/picture/ZoomablePicture';
-import type { Size } from '@/components/ui/Stage';
 import { Tinted } from '@/components/ui/Tinted';
 import { useLook } from '@/context/look';
+import type { Size } from '@/lib/drawing';
 import type { NotebookEntry } from '@/lib/records/entry';
 
 import { AngleMarks } from './AngleMarks';

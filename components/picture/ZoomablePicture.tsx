@@ -3,8 +3,9 @@ import { Image, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { Stage, type Size } from '@/components/ui/Stage';
+import { Stage } from '@/components/ui/Stage';
 import { useLook } from '@/context/look';
+import type { Size } from '@/lib/drawing';
 import { fitInto, MAX_SCALE, UNZOOMED, zoomAbout, type Fit, type Framing } from '@/lib/pictures/framing';
 
 import { PanButtons, ZoomButtons } from './OverlayButtons';

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
-import type { Size } from '@/components/ui/Stage';
 import { useLatest } from '@/hooks/useLatest';
+import type { Size } from '@/lib/drawing';
 import { confine, UNZOOMED, type Framing } from '@/lib/pictures/framing';
 
 const GLIDE = { duration: 160 };

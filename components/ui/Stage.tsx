@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { useLook } from '@/context/look';
 import { useLatest } from '@/hooks/useLatest';
-
-export type Size = { width: number; height: number };
+import type { Size } from '@/lib/drawing';
 
 type Props = { minHeight?: number; children: (size: Size) => ReactNode };
 

@@ -1,9 +1,7 @@
 import { clamp } from '@/lib/clamp';
-import type { Point } from '@/lib/drawing';
+import type { Point, Size } from '@/lib/drawing';
 
 export const MAX_SCALE = 8;
-
-type Size = { width: number; height: number };
 
 /** How far a picture is enlarged, and how far its middle then lies from its window's. */
 export type Framing = Point & { scale: number };

@@ -1,9 +1,9 @@
 import { useId, type ReactNode } from 'react';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import type { Size } from '@/components/ui/Stage';
 import { HUES } from '@/constants/colours/accents';
 import { useLook } from '@/context/look';
+import type { Size } from '@/lib/drawing';
 
 /** Far to near, each 100 wide and rising up to 100 from its foot. */
 const RIDGES = [

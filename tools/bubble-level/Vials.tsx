@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Level } from '@/components/level/useLevel';
-import type { Size } from '@/components/ui/Stage';
 import { Tinted } from '@/components/ui/Tinted';
 import { useLook } from '@/context/look';
 import { clamp } from '@/lib/clamp';
+import type { Size } from '@/lib/drawing';
 import { isEdge, LEVEL_WITHIN_DEG, turnOf } from '@/lib/level/tilt';
 
 import { steeperAxis } from './advice';

@@ -1,12 +1,11 @@
 import { useId, type ReactNode } from 'react';
 import Svg, { Defs, Ellipse, G, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
-import type { Size } from '@/components/ui/Stage';
 import { HUES } from '@/constants/colours/accents';
 import { TORCH_COLOURS } from '@/constants/colours/torch';
 import { useLook } from '@/context/look';
 import { clamp } from '@/lib/clamp';
-import { steps } from '@/lib/drawing';
+import { steps, type Size } from '@/lib/drawing';
 
 // The torch is drawn downwards from the middle of its lens.
 const LENS = 40;

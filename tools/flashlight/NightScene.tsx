@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Size } from '@/components/ui/Stage';
 import type { TextKind } from '@/constants/typography';
 import { useLook } from '@/context/look';
+import type { Size } from '@/lib/drawing';
 
 import { Beam } from './Beam';
 import { Status } from './Status';

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Segments } from '@/components/ui/Segments';
-import type { Size } from '@/components/ui/Stage';
 import { Text } from '@/components/ui/Text';
 import { useLook } from '@/context/look';
 import { useFontScale } from '@/hooks/useFontScale';
 import { useNumbers } from '@/hooks/useNumbers';
+import type { Size } from '@/lib/drawing';
 import { UNKNOWN } from '@/lib/geo/lengths';
 import type { Signal } from '@/lib/geo/signal';
 import type { Watchable } from '@/lib/watchable';

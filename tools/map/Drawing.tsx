@@ -4,7 +4,7 @@ import { useStore, type StoreApi } from 'zustand';
 
 import { Numeral } from '@/components/ui/Numeral';
 import { useLook } from '@/context/look';
-import { pathPoint } from '@/lib/drawing';
+import { pathPoint, type Size } from '@/lib/drawing';
 import type { Signal } from '@/lib/geo/signal';
 import type { Watchable } from '@/lib/watchable';
 
@@ -13,10 +13,10 @@ import { Grid } from './Grid';
 import { HereMark } from './HereMark';
 import { dotsOf, namedAmong, shortName, type SavedPoint } from './points';
 import { ScaleBar } from './ScaleBar';
-import { onScreen, project, type Frame } from './view';
+import { onScreen, project } from './view';
 
 export type DrawingProps = {
-  frame: Frame;
+  frame: Size;
   camera: StoreApi<Camera>;
   signal: Watchable<Signal>;
   points: readonly SavedPoint[];

@@ -4,14 +4,15 @@ import { Path } from 'react-native-svg';
 import { Numeral } from '@/components/ui/Numeral';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
+import type { Size } from '@/lib/drawing';
 
 import { meridiansOf, parallelsOf } from './graticule';
-import type { Frame, MapView } from './view';
+import type { MapView } from './view';
 
 /** A label nearer an edge than this would be cut off, or run into another. */
 const CORNER = 40;
 
-export function Grid({ view, frame }: { view: MapView; frame: Frame }): ReactNode {
+export function Grid({ view, frame }: { view: MapView; frame: Size }): ReactNode {
   const { colours } = useLook();
   const { mark } = useNumbers();
   const meridians = meridiansOf(view, frame, mark);

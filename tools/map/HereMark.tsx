@@ -4,11 +4,12 @@ import { Circle, Path } from 'react-native-svg';
 import { paletteFor } from '@/constants/colours/palette';
 import { useLook } from '@/context/look';
 import type { Fix } from '@/lib/device/location';
+import type { Size } from '@/lib/drawing';
 import { STILL_MPS } from '@/lib/geo/signal';
 
-import { metresPerDegree, onScreen, project, type Frame, type MapView } from './view';
+import { metresPerDegree, onScreen, project, type MapView } from './view';
 
-type Props = { fix: Fix; isStale: boolean; view: MapView; frame: Frame };
+type Props = { fix: Fix; isStale: boolean; view: MapView; frame: Size };
 
 /** The blue dot, with its accuracy circle and an arrow for the way it is moving. */
 export function HereMark({ fix, isStale, view, frame }: Props): ReactNode {

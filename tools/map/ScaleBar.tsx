@@ -5,13 +5,14 @@ import { Numeral } from '@/components/ui/Numeral';
 import { useLook } from '@/context/look';
 import { useSetting } from '@/context/records';
 import { useNumbers } from '@/hooks/useNumbers';
+import type { Size } from '@/lib/drawing';
 
 import { scaleBarOf } from './graticule';
-import type { Frame, MapView } from './view';
+import type { MapView } from './view';
 
 const INSET = 18;
 
-export function ScaleBar({ view, frame }: { view: MapView; frame: Frame }): ReactNode {
+export function ScaleBar({ view, frame }: { view: MapView; frame: Size }): ReactNode {
   const { colours } = useLook();
   const { mark } = useNumbers();
   const [system] = useSetting('unitSystem');

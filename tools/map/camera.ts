@@ -1,10 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Size } from '@/lib/drawing';
 import type { Place } from '@/lib/geo/place';
 import { routeBetween } from '@/lib/geo/route';
 
 import type { SavedPoint } from './points';
-import { fitted, project, type Frame, type MapView } from './view';
+import { fitted, project, type MapView } from './view';
 
 const NEAR_M = 50_000;
 
@@ -22,7 +23,7 @@ export function viewOf(
   camera: Camera,
   points: readonly SavedPoint[],
   here: Place | null,
-  frame: Frame,
+  frame: Size,
 ): MapView {
   switch (camera.mode) {
     case 'all':

@@ -1,13 +1,13 @@
 import { wrap180 } from '@/lib/angles';
 import type { DecimalMark } from '@/lib/device/system';
-import { steps } from '@/lib/drawing';
+import { steps, type Size } from '@/lib/drawing';
 import { DISTANCE_UNITS } from '@/lib/geo/lengths';
 import { formatFixed, formatRounded } from '@/lib/numbers/format';
 import type { UnitSystem } from '@/lib/records/settings';
 import { roundTo } from '@/lib/rounding';
 import { convert } from '@/lib/units/convert';
 
-import { latitudeAt, metresPerDegree, onScreen, project, type Frame, type MapView } from './view';
+import { latitudeAt, metresPerDegree, onScreen, project, type MapView } from './view';
 
 /** Lines end up between 70 and 175 pixels apart, which leaves room for the longest label. */
 const WIDEST_GAP = 175;
@@ -39,7 +39,7 @@ function linesBetween(
   });
 }
 
-export function meridiansOf({ x, scale }: MapView, { width }: Frame, mark: DecimalMark): GridLine[] {
+export function meridiansOf({ x, scale }: MapView, { width }: Size, mark: DecimalMark): GridLine[] {
   const reach = Math.min(180, width / 2 / scale);
   return linesBetween(x - reach, x + reach, WIDEST_GAP / scale, 'EW', mark).map(({ degrees, label }) => ({
     at: width / 2 + (degrees - x) * scale,
@@ -47,7 +47,7 @@ export function meridiansOf({ x, scale }: MapView, { width }: Frame, mark: Decim
   }));
 }
 
-export function parallelsOf(view: MapView, frame: Frame, mark: DecimalMark): GridLine[] {
+export function parallelsOf(view: MapView, frame: Size, mark: DecimalMark): GridLine[] {
   const reach = frame.height / 2 / view.scale;
   const [south, north] = [latitudeAt(view.y - reach), latitudeAt(view.y + reach)];
   const widestStep = (north - south) * Math.min(0.4, WIDEST_GAP / frame.height);

@@ -1,8 +1,8 @@
-import type { Point } from '@/lib/drawing';
+import type { Point, Size } from '@/lib/drawing';
 import type { Place } from '@/lib/geo/place';
 import type { NotebookEntry } from '@/lib/records/entry';
 
-import { onScreen, project, type Frame, type MapView } from './view';
+import { onScreen, project, type MapView } from './view';
 
 /** Dots closer than this hide one another, so only one of them is drawn. */
 const CELL = 8;
@@ -22,7 +22,7 @@ export function pointsIn(entries: readonly NotebookEntry[]): SavedPoint[] {
   return points;
 }
 
-export function dotsOf(points: readonly SavedPoint[], view: MapView, frame: Frame): Dot[] {
+export function dotsOf(points: readonly SavedPoint[], view: MapView, frame: Size): Dot[] {
   const cells = new Map<number, Dot>();
   for (const point of points) {
     const { x, y } = onScreen(point, view, frame);

@@ -1,7 +1,7 @@
 // Mercator's projection, which keeps shapes and directions true at every latitude.
 import { toDegrees, toRadians, wrap180 } from '@/lib/angles';
 import { clamp } from '@/lib/clamp';
-import type { Point } from '@/lib/drawing';
+import type { Point, Size } from '@/lib/drawing';
 import type { Place } from '@/lib/geo/place';
 
 /** The poles themselves are infinitely far away, so the map ends about 100 m short of them. */
@@ -15,7 +15,6 @@ const CLOSEST_FIT_M_PER_PIXEL = 0.4;
 /** Keeps fitted points clear of the labels and buttons. */
 const FIT_MARGIN = { x: 72, y: 56 };
 
-export type Frame = { width: number; height: number };
 /** The middle of the map in projected degrees, and how many pixels one of them takes. */
 export type MapView = Point & { scale: number };
 
@@ -37,7 +36,7 @@ export function metresPerDegree(y: number): number {
   );
 }
 
-export const onScreen = (spot: Point, view: MapView, frame: Frame): Point => ({
+export const onScreen = (spot: Point, view: MapView, frame: Size): Point => ({
   x: frame.width / 2 + wrap180(spot.x - view.x) * view.scale,
   y: frame.height / 2 - (spot.y - view.y) * view.scale,
 });
@@ -57,7 +56,7 @@ export function zoomed(view: MapView, factor: number, focus: Point = { x: 0, y: 
 }
 
 /** Shows every spot, going whichever way round the world is shorter. */
-export function fitted(spots: readonly Point[], { width, height }: Frame): MapView {
+export function fitted(spots: readonly Point[], { width, height }: Size): MapView {
   if (spots.length === 0) return { x: 0, y: 0, scale: width / 360 };
   const eastwards = new Float64Array(spots.map(({ x }) => x)).sort();
   let west = eastwards[0];

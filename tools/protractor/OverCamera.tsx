@@ -7,8 +7,9 @@ import { useTorchSwitch } from '@/components/camera/useTorchSwitch';
 import { Viewfinder } from '@/components/camera/Viewfinder';
 import { Handle } from '@/components/drag/Handle';
 import { useMovable, type Movable } from '@/components/drag/useMovable';
-import { Stage, type Size } from '@/components/ui/Stage';
+import { Stage } from '@/components/ui/Stage';
 import { useLook } from '@/context/look';
+import type { Size } from '@/lib/drawing';
 
 import { AngleReadout } from './AngleReadout';
 import { ArmHandles, Arms, Wedge } from './Arms';

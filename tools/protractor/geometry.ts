@@ -1,7 +1,6 @@
-import type { Size } from '@/components/ui/Stage';
 import { toDegrees, wrap180, wrap360 } from '@/lib/angles';
 import { clamp } from '@/lib/clamp';
-import { onDial, type Point } from '@/lib/drawing';
+import { onDial, type Point, type Size } from '@/lib/drawing';
 import { fitInto } from '@/lib/pictures/framing';
 import type { PictureAngle } from '@/lib/records/entry';
 
