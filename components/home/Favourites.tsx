@@ -7,12 +7,12 @@ import { SectionLabel, Text } from '@/components/ui/Text';
 import { toolById, type Tool } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';
+import { useColumns } from '@/hooks/useColumns';
 import { favouritesOf, idsInOrder } from '@/lib/records/favourites';
 
 import { ReorderSheet } from './ReorderSheet';
 import { SortableFavourites } from './SortableFavourites';
 import { FavouriteTile } from './Tile';
-import { useColumns } from './TileGrid';
 
 export function Favourites(): ReactNode {
   const { tw } = useLook();

@@ -4,15 +4,9 @@ import { View } from 'react-native';
 import { SectionLabel } from '@/components/ui/Text';
 import type { Tool } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
-import { useWidthForText } from '@/hooks/useFontScale';
+import { useColumns } from '@/hooks/useColumns';
 
 import { Tile } from './Tile';
-
-/** Tiles to a row. */
-export function useColumns(widthForTwo = 250): number {
-  const width = useWidthForText();
-  return 1 + [widthForTwo, 768, 1024].filter((from) => width >= from).length;
-}
 
 export function TileGrid({ title, tools }: { title: string; tools: readonly Tool[] }): ReactNode {
   const { tw } = useLook();

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { Confirm } from '@/components/ui/Confirm';
-import { goBack } from '@/components/ui/PageHeader';
+import { goBack } from '@/components/ui/go-back';
 import { RowGroup, SwitchRow } from '@/components/ui/Rows';
 import { useLook } from '@/context/look';
 import { useRecords } from '@/context/records';

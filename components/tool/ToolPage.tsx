@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { goBack } from '@/components/ui/go-back';
 import { Page } from '@/components/ui/Page';
-import { goBack } from '@/components/ui/PageHeader';
 import { Placard } from '@/components/ui/Placard';
 import { Tinted } from '@/components/ui/Tinted';
 import type { Tool } from '@/constants/catalogue';

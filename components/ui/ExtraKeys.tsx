@@ -18,7 +18,7 @@ export type KeyTarget = {
 export const [KeyTargetContext, useKeyTarget] =
   createRequiredContext<StoreApi<KeyTarget | null>>('key target');
 
-const KEYS = [
+const BAR_KEYS = [
   { label: 'Minus', face: '−', types: '-' },
   { label: 'Plus', face: '+', types: '+' },
   { label: 'Fraction bar', face: '/', types: '/' },
@@ -41,7 +41,7 @@ export function ExtraKeys(): ReactNode {
       // A press would otherwise take the focus from the field.
       onPointerDown={(event) => event.preventDefault()}
     >
-      {KEYS.map(({ label, face, types }) => (
+      {BAR_KEYS.map(({ label, face, types }) => (
         <Tappable
           key={label}
           label={label}

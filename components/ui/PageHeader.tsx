@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,13 +6,8 @@ import { useWidthForText } from '@/hooks/useFontScale';
 
 import { IconButton } from './Button';
 import { COLUMN } from './column';
+import { goBack } from './go-back';
 import { Text } from './Text';
-
-/** A screen that was opened by a link has nothing behind it. */
-export function goBack(otherwise: Href = '/'): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(otherwise);
-}
 
 export function PageTitle({ children }: { children: string }): ReactNode {
   const { tw } = useLook();

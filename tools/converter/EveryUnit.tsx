@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useColumns } from '@/components/home/TileGrid';
 import { Grouped } from '@/components/ui/Grouped';
 import { Tappable } from '@/components/ui/Tappable';
 import { SectionLabel, Text } from '@/components/ui/Text';
 import { TEXT_KINDS } from '@/constants/typography';
 import { useLook } from '@/context/look';
+import { useColumns } from '@/hooks/useColumns';
 import { useCopy } from '@/hooks/useCopy';
 import { useNumbers } from '@/hooks/useNumbers';
 import { formatNumber, withSymbol } from '@/lib/numbers/format';
