@@ -5,6 +5,9 @@ export const TYPEFACES = {
   700: 'SpaceGrotesk-Bold',
 } as const;
 
+/** Of a tabular digit, as a share of the font size. */
+export const DIGIT_WIDTH = 0.63;
+
 export const ICON_FONT = 'ionicons';
 
 type TextKindSpec = {

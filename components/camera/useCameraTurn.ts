@@ -1,18 +1,14 @@
 import { useCallback, useId } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { useWhileActive } from '@/hooks/useWhileActive';
+import { createTurns } from '@/lib/turns';
 
-const claims = createStore<string[]>(() => []);
+const turns = createTurns();
 
 /** True for the newest active viewfinder only: on Android, a second camera view would stop both. */
 export function useCameraTurn(): boolean {
   const id = useId();
-  useWhileActive(
-    useCallback(() => {
-      claims.setState((all) => [...all, id], true);
-      return () => claims.setState((all) => all.filter((claim) => claim !== id), true);
-    }, [id]),
-  );
-  return useStore(claims, (all) => all.at(-1) === id);
+  useWhileActive(useCallback(() => turns.claim(id), [id]));
+  return useStore(turns, (newest) => newest === id);
 }

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Readout } from '@/components/tool/Readout';
 import { Stage } from '@/components/ui/Stage';
 import { Text } from '@/components/ui/Text';
+import { DIGIT_WIDTH } from '@/constants/typography';
 import { useLook } from '@/context/look';
 import { useNumbers } from '@/hooks/useNumbers';
 import { formatFigure } from '@/lib/meter/display';
@@ -27,9 +28,8 @@ const GLIDE = { duration: 110, easing: Easing.linear };
 const GLIDES_FROM_DEG = 2.5;
 const SHOWS_FROM_DEG = 0.4;
 
-/** The figure's size as a share of the radius, and a digit's width as a share of that size. */
+/** The figure's size as a share of the radius. */
 const FIGURE_SHARE = 0.38;
-const DIGIT_WIDTH = 0.62;
 
 function Pointer({ meter: { live }, display, radius, at }: Props & { at: keyof typeof POINTERS }): ReactNode {
   const { tw, colours } = useLook();

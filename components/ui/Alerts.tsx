@@ -1,15 +1,16 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 
 import { RingBanner } from '@/components/timers/RingBanner';
 import { useLook } from '@/context/look';
 import { useTimerWatcher } from '@/context/timers';
 import { useToaster } from '@/context/toast';
+import { createTurns } from '@/lib/turns';
 
 import { Tinted } from './Tinted';
 import { ToastCard, type ToastPlace } from './ToastCard';
 
-const hosts = createStore<string[]>(() => []);
+const hosts = createTurns();
 
 /** The toast and any ringing timer. Every page and sheet has one; the newest is on top, so it alone shows them. */
 export function Alerts({ toastAt }: { toastAt: ToastPlace }): ReactNode {
@@ -18,11 +19,8 @@ export function Alerts({ toastAt }: { toastAt: ToastPlace }): ReactNode {
   const toast = useStore(useToaster());
   const ringingIds = useStore(useTimerWatcher(), (watch) => watch.ringingIds);
   const isRinging = ringingIds.length > 0;
-  const isShown = useStore(hosts, (all) => (toast !== null || isRinging) && all.at(-1) === id);
-  useEffect(() => {
-    hosts.setState((all) => [...all, id], true);
-    return () => hosts.setState((all) => all.filter((host) => host !== id), true);
-  }, [id]);
+  const isShown = useStore(hosts, (newest) => (toast !== null || isRinging) && newest === id);
+  useEffect(() => hosts.claim(id), [id]);
   if (!isShown) return null;
   return (
     <Tinted scheme={scheme === 'light' ? 'dark' : 'light'}>

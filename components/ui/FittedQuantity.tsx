@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { DIGIT_WIDTH } from '@/constants/typography';
 import { useFontScale } from '@/hooks/useFontScale';
 import { clamp } from '@/lib/clamp';
 import { thousandsOf, withSymbol } from '@/lib/numbers/format';
@@ -8,8 +9,7 @@ import { thousandsOf, withSymbol } from '@/lib/numbers/format';
 import { Grouped, THOUSANDS_GAP } from './Grouped';
 import { Text } from './Text';
 
-/** As shares of the number's font size. */
-const DIGIT_WIDTH = 0.63;
+/** As a share of the number's font size. */
 const SYMBOL_SIZE = 0.6;
 
 type Props = {
