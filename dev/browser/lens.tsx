@@ -24,7 +24,7 @@ function View({ store }: { store: PhoneStore }): ReactNode {
 
   // Like a real camera, it shows a change in its next frame, and never holds up the app's own.
   useEffect(() => {
-    setTimeout(() => void paint(canvas.current, store.getState()), FRAME_MS);
+    requestAnimationFrame(() => setTimeout(() => void paint(canvas.current, store.getState()), FRAME_MS));
   }, [store, camera, picture, lux, usesWebcam]);
 
   useEffect(() => {
