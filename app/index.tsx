@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 
 import { HomeBar } from '@/components/home/HomeBar';
 import { Rehearsal } from '@/components/home/Rehearsal';
-import { SampleHandle } from '@/components/home/SampleHandle';
 import { SearchResults } from '@/components/home/SearchResults';
 import { Shelves } from '@/components/home/Shelves';
 import { StorageBanner } from '@/components/StorageBanner';
@@ -28,10 +27,9 @@ export default function HomeRoute(): ReactNode {
         />
         {query.trim() === '' ? <Shelves /> : <SearchResults query={query} onAsk={setQuery} />}
       </PageBody>
-      {/* Between them, these bring every tool's shell, the units, and the libraries that move instruments. */}
+      {/* The converter brings the shell of every tool, the number field, and the units that search needs. */}
       <Rehearsal>
         <ToolScreen tool={toolById('converter')} />
-        <SampleHandle />
       </Rehearsal>
     </Page>
   );

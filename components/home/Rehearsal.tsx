@@ -2,6 +2,8 @@ import { startTransition, Suspense, use, useCallback, useEffect, useState, type 
 
 import { useWhileActive } from '@/hooks/useWhileActive';
 
+import { UnseenHandle } from './UnseenHandle';
+
 /** The screen has been drawn by then, and no thumb has reached it. */
 const LULL_MS = 100;
 const NEVER = new Promise<null>(() => {});
@@ -24,12 +26,16 @@ export function Rehearsal({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timeout);
   }, []);
   useWhileActive(stage === 'waiting' ? wait : null);
+  if (stage === 'waiting') return null;
   return (
-    stage === 'due' && (
-      <Suspense fallback={<Finish onFinish={() => setStage('over')} />}>
-        {children}
-        <Suspend />
-      </Suspense>
-    )
+    <>
+      {stage === 'due' && (
+        <Suspense fallback={<Finish onFinish={() => setStage('over')} />}>
+          {children}
+          <Suspend />
+        </Suspense>
+      )}
+      <UnseenHandle />
+    </>
   );
 }
