@@ -15,13 +15,12 @@ export function useHeldCamera(
   useEffect(() => {
     const release = hold(store, 'camera');
     const unwatch = watchForFault(store, camera, (fault) => reportFault(fault));
-    let isMounted = true;
-    // A real camera is never ready before its parent's effects have run.
-    void Promise.resolve().then(() => {
-      if (isMounted && !faultOf(store.getState(), camera)) reportReady();
+    // A real camera is never ready before its view has been drawn.
+    const starting = requestAnimationFrame(() => {
+      if (!faultOf(store.getState(), camera)) reportReady();
     });
     return () => {
-      isMounted = false;
+      cancelAnimationFrame(starting);
       unwatch();
       release();
     };
