@@ -7,6 +7,7 @@ import { Shelves } from '@/components/home/Shelves';
 import { StorageBanner } from '@/components/StorageBanner';
 import { Page, PageBody } from '@/components/ui/Page';
 import { SearchField } from '@/components/ui/SearchField';
+import { Slider } from '@/components/ui/Slider';
 import { toolById } from '@/constants/catalogue';
 import { useLook } from '@/context/look';
 import { ToolScreen } from '@/tools/ToolScreen';
@@ -30,6 +31,7 @@ export default function HomeRoute(): ReactNode {
       {/* The converter brings the shell of every tool, the number field, and the units that search needs. */}
       <Rehearsal>
         <ToolScreen tool={toolById('converter')} />
+        <Slider label="" spoken="" value={0} min={0} max={1} step={1} onChange={() => {}} />
       </Rehearsal>
     </Page>
   );
