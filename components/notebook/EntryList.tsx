@@ -19,6 +19,8 @@ type Props = {
   renderRow?: (entry: NotebookEntry) => ReactNode;
 };
 
+const ROWS_ON_A_PHONE = 7;
+
 const startOfToday = (): number => new Date().setHours(0, 0, 0, 0);
 
 /** Entries under the names of their days. Only those near the screen are drawn. */
@@ -51,6 +53,7 @@ export function EntryList({ entries, header, empty, renderRow }: Props): ReactNo
       }}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
+      initialNumToRender={ROWS_ON_A_PHONE}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw(COLUMN, 'grow gap-2 p-4')}
