@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 
 import { ManyChips } from '@/components/ui/ManyChips';
@@ -49,6 +49,7 @@ function Workbench({ tool, calculators, link }: Props & { link: Link }): ReactNo
   });
   useLayoutEffect(followLink, [followLink]);
 
+  const isPastFirstFrame = useDeferredValue(true, false);
   const page = useRef<ScrollView>(null);
   const answerY = useRef(Infinity);
   const [isAnswerHidden, setAnswerHidden] = useState(false);
@@ -100,8 +101,12 @@ function Workbench({ tool, calculators, link }: Props & { link: Link }): ReactNo
         </View>
         {!outcome.kind && outcome.stats && <Stats stats={detailsFrom(outcome.stats)} />}
         {!outcome.kind && outcome.marks && <Marks marks={outcome.marks} />}
-        <Examples examples={mode.examples} system={calculation.notation.system} onPick={showExample} />
-        <Assumptions calculation={calculation} />
+        {isPastFirstFrame && (
+          <>
+            <Examples examples={mode.examples} system={calculation.notation.system} onPick={showExample} />
+            <Assumptions calculation={calculation} />
+          </>
+        )}
       </PageBody>
       {isAnswerHidden && <PinnedAnswer outcome={outcome} />}
     </View>
