@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { ActionRow, RowGroup } from '@/components/ui/Rows';
 import { SearchField } from '@/components/ui/SearchField';
@@ -34,7 +34,9 @@ export function PointsSheet({ points, signal, onChoose, onClose }: Props): React
   const [here] = useState(() => signal.getState().fix);
   const [query, setQuery] = useState('');
   const words = foldedWords(query);
-  const found = points.filter((point) => words.every((word) => foldText(titleOf(point)).includes(word)));
+  const isSearching = words.length > 0;
+  const titles = useMemo(() => (isSearching ? points.map(titleOf).map(foldText) : []), [isSearching, points]);
+  const found = points.filter((_, index) => words.every((word) => titles[index].includes(word)));
 
   function hintFor(point: SavedPoint): string {
     const day = formatDay(new Date(point.createdAt));
