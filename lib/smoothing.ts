@@ -1,4 +1,5 @@
 import type { MotionSample } from './device/sensors';
+import { towards } from './vector';
 
 const ALPHA = 0.15;
 const ALPHA_RATE_HZ = 50;
@@ -9,11 +10,6 @@ export const alphaAfter = (seconds: number): number => 1 - (1 - ALPHA) ** (secon
 /** One low-pass step. It starts afresh from the first sample, and whenever the sensor's clock does. */
 export function smooth(previous: MotionSample | null, sample: MotionSample): MotionSample {
   if (!previous || sample.t < previous.t) return sample;
-  const alpha = alphaAfter(sample.t - previous.t);
-  return {
-    x: previous.x + alpha * (sample.x - previous.x),
-    y: previous.y + alpha * (sample.y - previous.y),
-    z: previous.z + alpha * (sample.z - previous.z),
-    t: sample.t,
-  };
+  const { x, y, z } = towards(previous, sample, alphaAfter(sample.t - previous.t));
+  return { x, y, z, t: sample.t };
 }
