@@ -29,7 +29,7 @@ const withExactAlarmsOnAndroid12: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Android 16 ignores "portrait" on tablets and open foldables, which would turn the screen but not the sensors' axes. */
+/** Android 16 ignores "portrait" on tablets and open foldables, but calibrations hold for only one way up. */
 const withPortraitOnLargeScreens: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const name = 'android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY';
